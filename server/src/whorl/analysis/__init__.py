@@ -1,0 +1,1 @@
+"""Hair coverage measurement of one photo, on ONNX Runtime."""
