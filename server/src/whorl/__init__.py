@@ -1,0 +1,1 @@
+"""Photo storage and hair-coverage analysis for the Whorl app."""
