@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import Icon from './Icon';
+import IconBadge from './IconBadge';
+import Touchable from './Touchable';
+import Typography from './Typography';
+
+/**
+ * A title and subtitle between an `icon` (or `leading` element) and a `trailing`
+ * element. A pressable row shows a chevron unless `trailing` is given or null.
+ */
+export default function ListRow({
+  icon,
+  tone = 'primary',
+  leading,
+  title,
+  subtitle,
+  trailing,
+  style,
+  ...containerProps
+}) {
+  const isPressable = Boolean(containerProps.onPress);
+  const Container = isPressable ? Touchable : View;
+
+  return (
+    <Container style={[styles.row, style]} {...containerProps}>
+      {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
+      <View style={styles.text}>
+        <Typography
+          variant="bodyStrong"
+          color={tone === 'error' ? 'error' : 'onSurface'}
+        >
+          {title}
+        </Typography>
+        {Boolean(subtitle) && (
+          <Typography variant="secondary" color="onSurfaceVariant">
+            {subtitle}
+          </Typography>
+        )}
+      </View>
+      {trailing}
+      {isPressable && trailing === undefined && (
+        <Icon name="chevron-right" size={22} color="onSurfaceVariant" />
+      )}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 62,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
+import Touchable from './Touchable';
+import Typography from './Typography';
+
+/** One choice from a short list of `{value, label}` options. */
+export default function SegmentedControl({ label, options, value, onChange }) {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.outlineVariant }]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View
+              style={[
+                styles.segment,
+                isSelected && { backgroundColor: colors.selectedSegment },
+              ]}
+            >
+              <Typography
+                variant="secondaryStrong"
+                color={isSelected ? 'primary' : 'onSurfaceVariant'}
+                align="center"
+              >
+                {option.label}
+              </Typography>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.button },
+  touchTarget: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    padding: spacing.xs,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.button - 3,
+  },
+});

@@ -1,0 +1,73 @@
+/** Colours that are drawn over the hero card or a photo in both schemes. */
+const fixedColors = {
+  onHero: '#FFFFFF',
+  onHeroVariant: '#CFE5DE',
+  heroAccent: '#EBD7AE',
+  onHeroAccent: '#0C3B33',
+  heroPattern: 'rgba(255, 255, 255, 0.07)',
+  photoScrim: 'rgba(14, 21, 19, 0.78)',
+  photoMask: 'rgba(14, 21, 19, 0.45)',
+  onPhoto: '#FFFFFF',
+  backdrop: 'rgba(6, 12, 10, 0.6)',
+  transparent: 'transparent',
+};
+
+export const lightColors = {
+  ...fixedColors,
+  primary: '#0B6152',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#E3EFEA',
+  hero: '#0C4A40',
+  background: '#F6F2EA',
+  surface: '#FFFFFF',
+  selectedSegment: '#FFFFFF',
+  onSurface: '#1D2321',
+  onSurfaceVariant: '#5E574B',
+  inverseSurface: '#1D2321',
+  inverseOnSurface: '#EFF2EE',
+  outline: '#8C8474',
+  outlineVariant: '#E6DDCB',
+  warning: '#7A5616',
+  warningContainer: '#F8EEDA',
+  error: '#9A2A45',
+  onError: '#FFFFFF',
+  errorContainer: '#FBEDEF',
+  hairline: '#0B6152',
+  crown: '#96601A',
+  temples: '#4A5FA5',
+};
+
+export const darkColors = {
+  ...fixedColors,
+  primary: '#72CDB6',
+  onPrimary: '#06251F',
+  primaryContainer: '#1C3630',
+  hero: '#14443B',
+  background: '#0E1513',
+  surface: '#19221F',
+  selectedSegment: '#0E1513',
+  onSurface: '#EFF2EE',
+  onSurfaceVariant: '#AAB4AD',
+  inverseSurface: '#EFF2EE',
+  inverseOnSurface: '#1D2321',
+  outline: '#76827B',
+  outlineVariant: '#2C3833',
+  warning: '#E2B46C',
+  warningContainer: '#352B18',
+  error: '#F0A0B2',
+  onError: '#3A0A17',
+  errorContainer: '#3A2027',
+  hairline: '#72CDB6',
+  crown: '#E2B46C',
+  temples: '#A3B3EE',
+};
+
+/** Colour token names for the foreground and background of tinted elements. */
+export const tones = {
+  primary: { color: 'primary', containerColor: 'primaryContainer' },
+  neutral: { color: 'onSurfaceVariant', containerColor: 'background' },
+  warning: { color: 'warning', containerColor: 'warningContainer' },
+  error: { color: 'error', containerColor: 'errorContainer' },
+  surface: { color: 'primary', containerColor: 'surface' },
+  photo: { color: 'onPhoto', containerColor: 'photoScrim' },
+};

@@ -1,0 +1,13 @@
+import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+jest.mock('../src/config/locale', () => ({ LOCALE: 'en-GB' }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The preset reports version 1000, for which Paper logs false `shadowOffset` errors.
+Object.assign(Platform.constants.reactNativeVersion, { major: 0, minor: 86 });
+
+configure({ asyncUtilTimeout: 10000 });
