@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
 import {
-  BackHandler,
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
@@ -8,23 +6,14 @@ import {
 } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
 import { spacing, useTheme } from '../../theme';
 
 /** The backdrop of a sheet or dialog. A tap on it and the system's back action dismiss it. */
 export default function ModalLayer({ label, onDismiss, style, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onDismiss();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useBackButton(onDismiss);
 
   return (
     <Portal>
