@@ -186,9 +186,8 @@
 
 /**
  * @typedef {object} StateStorage
- * @property {(key: string) => Promise<?string>} getItem
- * @property {(key: string, value: string) => Promise<void>} setItem
- * @property {(key: string) => Promise<void>} removeItem
+ * @property {(keys: string[]) => Promise<Record<string, ?string>>} getMany Null for an absent key.
+ * @property {(entries: Record<string, string>) => Promise<void>} setMany One transaction.
  */
 
 export {};

@@ -1,0 +1,39 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { Provider } from 'react-redux';
+import { useServices } from '../../context/ServicesContext';
+import { createStore } from '../../store/createStore';
+import { selectReadFailure } from '../../store/slices/sessionSlice';
+import ReadFailure from './ReadFailure';
+import Splash from './Splash';
+
+/** Creates the store, and renders `children` once the stored state has been read. */
+export default function StoreGate({ children }) {
+  const services = useServices();
+  const [{ store, persistor }, setStores] = useState(() =>
+    createStore(services),
+  );
+  const { bootstrapped: hasReadFinished } = useSyncExternalStore(
+    persistor.subscribe,
+    persistor.getState,
+  );
+
+  useEffect(() => {
+    if (hasReadFinished) {
+      services.splashScreen.hide();
+    }
+  }, [hasReadFinished, services]);
+
+  if (!hasReadFinished) {
+    return <Splash />;
+  }
+  const readFailure = selectReadFailure(store.getState());
+  if (readFailure) {
+    return (
+      <ReadFailure
+        variant={readFailure}
+        onRetry={() => setStores(createStore(services))}
+      />
+    );
+  }
+  return <Provider store={store}>{children}</Provider>;
+}

@@ -1,0 +1,45 @@
+import { countDaysBetween, DAYS_PER_WEEK } from './dates';
+import { classifyTrend } from './trend';
+import { mapZones } from './zones';
+
+/**
+ * Derives each scan's baseline flag, week number, deltas and trends.
+ *
+ * @param {import('./types').Scan[]} completeScans Oldest first.
+ * @returns {import('./types').ScoredScan[]}
+ */
+export function buildScoredScans(completeScans) {
+  return completeScans.map((scan, index) =>
+    buildScoredScan(scan, completeScans[index - 1], completeScans[0]),
+  );
+}
+
+function buildScoredScan(scan, previousScan, baselineScan) {
+  const isBaseline = scan === baselineScan;
+  const hasModelChanged =
+    !isBaseline && previousScan.modelVersion !== scan.modelVersion;
+  const previousResults =
+    isBaseline || hasModelChanged ? null : previousScan.results;
+  const dayCount = countDaysBetween(baselineScan.localDate, scan.localDate);
+
+  return {
+    ...scan,
+    isBaseline,
+    // Travel over the date line can date a later scan before the baseline.
+    weekNumber: Math.floor(Math.max(dayCount, 0) / DAYS_PER_WEEK) + 1,
+    previousScanId: previousScan?.id ?? null,
+    previousLocalDate: previousScan?.localDate ?? null,
+    hasModelChanged,
+    results: mapZones(zone =>
+      compareResults(scan.results[zone], previousResults?.[zone]),
+    ),
+  };
+}
+
+function compareResults(result, previousResult) {
+  if (!previousResult) {
+    return { ...result, delta: null, trend: null };
+  }
+  const delta = result.score - previousResult.score;
+  return { ...result, delta, trend: classifyTrend(delta) };
+}

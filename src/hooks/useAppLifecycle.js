@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useServices } from '../context/ServicesContext';
+import { connectionChanged } from '../store/slices/sessionSlice';
+import {
+  refreshSession,
+  refreshToday,
+  syncWithServer,
+} from '../store/thunks/lifecycle';
+import { refreshEntitlement } from '../store/thunks/subscription';
+import { useSyncRetries } from './useSyncRetries';
+
+const MINUTE_MS = 60_000;
+
+/** Keeps the store current with the clock, the network and the app store. */
+export function useAppLifecycle() {
+  const dispatch = useDispatch();
+  const { billing, clock, network } = useServices();
+
+  useEffect(() => {
+    dispatch(refreshSession());
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        dispatch(refreshSession());
+        dispatch(syncWithServer());
+      }
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
+
+  // The first report of the network status starts the sync at launch.
+  useEffect(
+    () =>
+      network.subscribe(isOnline => {
+        dispatch(connectionChanged(isOnline));
+        dispatch(syncWithServer());
+      }),
+    [dispatch, network],
+  );
+
+  useEffect(
+    () => billing.subscribe(() => dispatch(refreshEntitlement())),
+    [billing, dispatch],
+  );
+
+  // Checking at the start of each minute detects midnight and a new time zone.
+  useEffect(() => {
+    let timer;
+    function scheduleDateCheck() {
+      const delay = MINUTE_MS - (clock.getNow().getTime() % MINUTE_MS);
+      timer = setTimeout(() => {
+        dispatch(refreshToday());
+        scheduleDateCheck();
+      }, delay);
+    }
+    scheduleDateCheck();
+    return () => clearTimeout(timer);
+  }, [clock, dispatch]);
+
+  useSyncRetries();
+}

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { INITIAL_BACKOFF_MS, MAX_BACKOFF_MS } from '../config/constants';
+import { selectNeedsSync } from '../store/selectors/sync';
+import { selectIsOnline } from '../store/slices/sessionSlice';
+import { syncWithServer } from '../store/thunks/lifecycle';
+
+/** Repeats the sync with exponential backoff while the server is unreachable. */
+export function useSyncRetries() {
+  const dispatch = useDispatch();
+  const needsSync = useSelector(selectNeedsSync);
+  const isOnline = useSelector(selectIsOnline);
+
+  useEffect(() => {
+    if (!needsSync || !isOnline) {
+      return undefined;
+    }
+    let timer;
+    let isCancelled = false;
+    function scheduleRetry(delay) {
+      timer = setTimeout(async () => {
+        await dispatch(syncWithServer());
+        if (!isCancelled) {
+          scheduleRetry(Math.min(delay * 2, MAX_BACKOFF_MS));
+        }
+      }, delay);
+    }
+    scheduleRetry(INITIAL_BACKOFF_MS);
+    return () => {
+      isCancelled = true;
+      clearTimeout(timer);
+    };
+  }, [dispatch, isOnline, needsSync]);
+}

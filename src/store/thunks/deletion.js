@@ -1,0 +1,46 @@
+import { ApiError } from '../../api/ApiError';
+import { deleteRemoteScan } from '../../api/endpoints';
+import { logError } from '../../utils/logError';
+import { removeFiles } from '../photoFiles';
+import { selectCanSend } from '../selectors/sync';
+import {
+  deletionFinished,
+  selectPendingDeletions,
+} from '../slices/deviceSlice';
+import { selectScanById } from '../slices/scansSlice';
+import { flushState } from './persistence';
+
+/**
+ * Removes the server copies of deleted scans, and any files that a kill left
+ * behind. Never rejects: a deletion that fails stays queued for the next sync.
+ */
+export const finishPendingDeletions =
+  () =>
+  (dispatch, getState, { serverQueue }) =>
+    serverQueue.runJob(async () => {
+      if (!selectCanSend(getState())) {
+        return;
+      }
+      try {
+        for (const deletion of selectPendingDeletions(getState())) {
+          await dispatch(finishDeletion(deletion));
+        }
+      } catch (error) {
+        if (!(error instanceof ApiError)) {
+          logError('Failed to finish a scan deletion', error);
+        }
+      }
+    });
+
+const finishDeletion =
+  ({ scanId, paths }) =>
+  async (dispatch, getState, services) => {
+    // The stored state must never refer to a removed file.
+    await dispatch(flushState());
+    const wasRestored = selectScanById(getState(), scanId) !== undefined;
+    if (!wasRestored) {
+      await removeFiles(services, paths);
+    }
+    await deleteRemoteScan(services.apiClient, scanId);
+    dispatch(deletionFinished(scanId));
+  };
