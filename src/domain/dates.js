@@ -47,3 +47,20 @@ export function countDaysBetween(startDate, endDate) {
 export function getWeekday(localDate) {
   return new Date(localDate).getUTCDay();
 }
+
+/** `YYYY-MM`. */
+export function getMonth(localDate) {
+  return localDate.slice(0, 7);
+}
+
+export function getDayOfMonth(localDate) {
+  return Number(localDate.slice(8));
+}
+
+/** Every date from `startDate` through `endDate`. */
+export function listDates(startDate, endDate) {
+  return Array.from(
+    { length: countDaysBetween(startDate, endDate) + 1 },
+    (_, index) => addDays(startDate, index),
+  );
+}

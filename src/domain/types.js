@@ -72,8 +72,8 @@
  */
 
 /**
- * In force from `fromDate` until the next schedule. Archiving appends a
- * schedule without weekdays, so no change rewrites the past.
+ * An edit appends a schedule, and archiving appends one without weekdays, so
+ * no change rewrites the dates before its `fromDate`.
  *
  * @typedef {object} TreatmentSchedule
  * @property {LocalDate} fromDate
@@ -86,7 +86,7 @@
  * @property {'topical' | 'oral' | 'procedure' | 'supplement' | 'other'} kind
  * @property {string} doseNote
  * @property {LocalDate} startDate May precede the first schedule.
- * @property {TreatmentSchedule[]} schedules Ordered by `fromDate`.
+ * @property {TreatmentSchedule[]} schedules In the order of the edits. The last one that has begun is in force.
  * @property {Instant} createdAt
  * @property {?Instant} archivedAt Null while the treatment is active.
  */

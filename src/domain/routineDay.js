@@ -1,0 +1,63 @@
+import { readDoseIndexes } from './checkIns';
+import { getDayOfMonth, getMonth, getWeekday } from './dates';
+import { countDueDoses } from './treatmentSchedule';
+
+/**
+ * @typedef {object} Routine
+ * @property {import('./types').Treatment[]} treatments Archived ones included.
+ * @property {import('./checkIns').CheckIns} checkIns
+ *
+ * @typedef {object} CheckIn One treatment on one date on which it is due.
+ * @property {import('./types').Treatment} treatment
+ * @property {import('./types').LocalDate} localDate
+ * @property {number} doseCount
+ * @property {number[]} takenDoseIndexes
+ * @property {boolean} isDone
+ */
+
+/**
+ * @param {Routine} routine
+ * @returns {CheckIn[]} One for each treatment that is due on `localDate`.
+ */
+export function listCheckIns({ treatments, checkIns }, localDate) {
+  const weekday = getWeekday(localDate);
+  const dayOfMonth = getDayOfMonth(localDate);
+  const logs = checkIns[getMonth(localDate)] ?? {};
+
+  return treatments
+    .map(treatment => {
+      const doseCount = countDueDoses(treatment, localDate, weekday);
+      // An edit can remove a dose that was already taken that day.
+      const takenDoseIndexes = readDoseIndexes(
+        logs[treatment.id],
+        dayOfMonth,
+      ).filter(doseIndex => doseIndex < doseCount);
+      const isDone = takenDoseIndexes.length === doseCount;
+      return { treatment, localDate, doseCount, takenDoseIndexes, isDone };
+    })
+    .filter(checkIn => checkIn.doseCount > 0);
+}
+
+/** @returns {CheckIn | undefined} Undefined when `treatment` is not due on `localDate`. */
+export function findCheckIn(treatment, checkIns, localDate) {
+  return listCheckIns({ treatments: [treatment], checkIns }, localDate)[0];
+}
+
+/** @returns {'nothingDue' | 'incomplete' | 'complete'} */
+export function getDayStatus(routine, localDate) {
+  const checkIns = listCheckIns(routine, localDate);
+  if (checkIns.length === 0) {
+    return 'nothingDue';
+  }
+  return checkIns.every(checkIn => checkIn.isDone) ? 'complete' : 'incomplete';
+}
+
+export function countDoses(routine, localDate) {
+  let dueCount = 0;
+  let takenCount = 0;
+  for (const checkIn of listCheckIns(routine, localDate)) {
+    dueCount += checkIn.doseCount;
+    takenCount += checkIn.takenDoseIndexes.length;
+  }
+  return { dueCount, takenCount };
+}

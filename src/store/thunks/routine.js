@@ -1,0 +1,84 @@
+import { v4 as generateUuid } from 'uuid';
+import { hasCheckIns } from '../../domain/checkIns';
+import { addDays } from '../../domain/dates';
+import { findCheckIn, getDayStatus } from '../../domain/routineDay';
+import { selectRoutine } from '../selectors/routine';
+import { checkInChanged, selectCheckIns } from '../slices/checkInsSlice';
+import { selectToday } from '../slices/sessionSlice';
+import {
+  selectTreatmentById,
+  treatmentAdded,
+  treatmentArchived,
+  treatmentEdited,
+  treatmentRemoved,
+  treatmentRestored,
+} from '../slices/treatmentsSlice';
+
+/** @param values The output of `treatmentFormSchema`. */
+export function addTreatment(values) {
+  return (dispatch, getState, { clock }) => {
+    dispatch(
+      treatmentAdded({
+        id: generateUuid(),
+        values,
+        fromDate: selectToday(getState()),
+        createdAt: clock.getNow().toISOString(),
+      }),
+    );
+  };
+}
+
+/** A changed schedule applies from today. */
+export function editTreatment(id, values) {
+  return (dispatch, getState) => {
+    dispatch(
+      treatmentEdited({ id, values, fromDate: selectToday(getState()) }),
+    );
+  };
+}
+
+/** Archives a treatment that has check-ins, and removes one that has none. */
+export function deleteTreatment(id) {
+  return (dispatch, getState, { clock }) => {
+    const checkIns = selectCheckIns(getState());
+    if (!hasCheckIns(checkIns, id)) {
+      dispatch(treatmentRemoved(id));
+      return;
+    }
+    const today = selectToday(getState());
+    const treatment = selectTreatmentById(getState(), id);
+    // A finished check-in stays in the history; an unfinished one must not break the streak.
+    const isDoneToday = findCheckIn(treatment, checkIns, today)?.isDone;
+    dispatch(
+      treatmentArchived({
+        id,
+        fromDate: isDoneToday ? addDays(today, 1) : today,
+        archivedAt: clock.getNow().toISOString(),
+      }),
+    );
+  };
+}
+
+export function restoreTreatment(id) {
+  return (dispatch, getState) => {
+    dispatch(treatmentRestored({ id, fromDate: selectToday(getState()) }));
+  };
+}
+
+/** Replaces the doses taken for `checkIn`, with a stronger haptic when that completes its date. */
+export function recordDoses({ treatment, localDate }, takenDoseIndexes) {
+  return (dispatch, getState, { haptics }) => {
+    dispatch(
+      checkInChanged({
+        treatmentId: treatment.id,
+        localDate,
+        takenDoseIndexes,
+      }),
+    );
+    if (getDayStatus(selectRoutine(getState()), localDate) === 'complete') {
+      haptics.signalSuccess();
+    } else {
+      haptics.signalSelection();
+    }
+  };
+}
