@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import Button from '../common/Button';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+import StatusMessage from '../common/StatusMessage';
+
+const VARIANTS = {
+  success: {
+    icon: 'lock-open-variant-outline',
+    title: 'Welcome to Whorl Plus',
+    message: 'Weekly scans, your full history and comparisons are unlocked.',
+  },
+  awaitingApproval: {
+    icon: 'timer-sand',
+    title: 'Waiting for approval',
+    message:
+      'Whorl Plus will unlock as soon as the store confirms your purchase.',
+  },
+};
+
+/** Replaces the paywall once the store has accepted a purchase. */
+export default function PurchaseOutcome({ variant }) {
+  const navigation = useNavigation();
+
+  return (
+    <Screen header={<ScreenHeader variant="close" />}>
+      <StatusMessage {...VARIANTS[variant]}>
+        <Button label="Continue" onPress={() => navigation.goBack()} />
+      </StatusMessage>
+    </Screen>
+  );
+}
