@@ -14,13 +14,19 @@ export function buildScoredScans(completeScans) {
   );
 }
 
+/** 1 in the week that starts on `baselineDate`. */
+export function calculateWeekNumber(baselineDate, localDate) {
+  // Travel over the date line can date a later scan before the baseline.
+  const dayCount = Math.max(countDaysBetween(baselineDate, localDate), 0);
+  return Math.floor(dayCount / 7) + 1;
+}
+
 function buildScoredScan(scan, previousScan, baselineScan) {
   const isBaseline = scan === baselineScan;
   const hasModelChanged =
     !isBaseline && previousScan.modelVersion !== scan.modelVersion;
   const previousResults =
     isBaseline || hasModelChanged ? null : previousScan.results;
-  const dayCount = countDaysBetween(baselineScan.localDate, scan.localDate);
 
   return {
     ...scan,

@@ -8,6 +8,7 @@ const fixedColors = {
   photoScrim: 'rgba(14, 21, 19, 0.78)',
   photoMask: 'rgba(14, 21, 19, 0.45)',
   onPhoto: '#FFFFFF',
+  visibleScalp: '#FFC933',
   backdrop: 'rgba(6, 12, 10, 0.6)',
   transparent: 'transparent',
 };

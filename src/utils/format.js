@@ -9,6 +9,7 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'long' },
   year: { year: 'numeric' },
+  shortWeekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   shortDayMonth: { day: 'numeric', month: 'short' },
   shortDayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   shortMonth: { month: 'short' },

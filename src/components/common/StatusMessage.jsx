@@ -7,13 +7,14 @@ import Typography from './Typography';
 export default function StatusMessage({
   icon,
   tone,
+  illustration = <Illustration icon={icon} tone={tone} />,
   title,
   message,
   children,
 }) {
   return (
     <View style={styles.container}>
-      <Illustration icon={icon} tone={tone} />
+      {illustration}
       <View aria-live="polite" style={styles.text}>
         <Typography role="heading" variant="heading" align="center">
           {title}

@@ -1,0 +1,68 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectToday } from '../../store/slices/sessionSlice';
+import { PHOTO_ASPECT_RATIO, spacing } from '../../theme';
+import { formatDateInContext } from '../../utils/format';
+import Typography from '../common/Typography';
+import WhorlMark from '../common/WhorlMark';
+import StoredPhoto from '../photos/StoredPhoto';
+
+const PICTURE_WIDTH = 76;
+const MIN_TEXT_WIDTH = 140;
+
+function describeScan(scan, hasPlus) {
+  if (!scan.isBaseline) {
+    return {
+      headline: 'Your history is saved',
+      sentence: 'Whorl Plus opens it again, with your long-term trend.',
+    };
+  }
+  return {
+    headline: 'Your baseline is set',
+    sentence: hasPlus
+      ? 'Scan once a week to see how your hair changes.'
+      : 'Scan once a week with Whorl Plus to see how your hair changes.',
+  };
+}
+
+/** The hero's text when there is no long-term answer: only a baseline, or no Whorl Plus. */
+export default function LatestScanSummary({ scan, hasPlus }) {
+  const today = useSelector(selectToday);
+  const { fontScale } = useWindowDimensions();
+  const { headline, sentence } = describeScan(scan, hasPlus);
+
+  return (
+    <View style={styles.row}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <Typography variant="eyebrow" color="heroAccent">
+          Scanned{' '}
+          {scan.localDate === today
+            ? 'today'
+            : formatDateInContext(scan.localDate, today)}
+        </Typography>
+        <Typography role="heading" variant="heading" color="onHero">
+          {headline}
+        </Typography>
+        <Typography variant="secondary" color="onHeroVariant">
+          {sentence}
+        </Typography>
+      </View>
+      {scan.isBaseline ? (
+        <StoredPhoto photo={scan.photos.crown} style={styles.photo} />
+      ) : (
+        <WhorlMark size={PICTURE_WIDTH} color="heroAccent" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  photo: { width: PICTURE_WIDTH, aspectRatio: PHOTO_ASPECT_RATIO },
+});

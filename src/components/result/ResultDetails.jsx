@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { RESULT_DISCLAIMER } from '../../content/scanResult';
+import { ZONES } from '../../domain/zones';
+import { usePaidNavigation } from '../../hooks/usePaidNavigation';
+import { selectBaselineScan } from '../../store/selectors/scans';
+import Button from '../common/Button';
+import ListRow from '../common/ListRow';
+import RowGroup from '../common/RowGroup';
+import Typography from '../common/Typography';
+import SummaryCard from './SummaryCard';
+import ZoneResultCard from './ZoneResultCard';
+
+/** The summary, zone results, links and disclaimer of a scored scan. */
+export default function ResultDetails({ scan, onOpenOptions }) {
+  const navigation = useNavigation();
+  const navigateToPaid = usePaidNavigation();
+  const baselineScan = useSelector(selectBaselineScan);
+  const mappedZone = ZONES.find(zone => scan.results[zone].coverageMapPath);
+  const openPhoto = params =>
+    navigation.navigate('PhotoViewer', { scanId: scan.id, ...params });
+
+  return (
+    <>
+      <SummaryCard scan={scan} />
+      {ZONES.map(zone => (
+        <ZoneResultCard
+          key={zone}
+          scan={scan}
+          zone={zone}
+          onPhotoPress={() => openPhoto({ zone })}
+        />
+      ))}
+      {scan.isBaseline ? (
+        <Button label="Done" onPress={() => navigation.goBack()} />
+      ) : (
+        <Button
+          icon="compare"
+          label="Compare with baseline"
+          onPress={() =>
+            navigateToPaid('Compare', {
+              firstId: baselineScan.id,
+              secondId: scan.id,
+            })
+          }
+        />
+      )}
+      <RowGroup>
+        {mappedZone && (
+          <ListRow
+            icon="layers-outline"
+            title="See what was measured"
+            onPress={() => openPhoto({ zone: mappedZone, showsCoverage: true })}
+          />
+        )}
+        <ListRow
+          icon="note-edit-outline"
+          title={scan.note ? 'Your note' : 'Add a note'}
+          subtitle={scan.note || 'A haircut, wet hair or different light'}
+          onPress={onOpenOptions}
+        />
+        <ListRow
+          icon="help-circle-outline"
+          title="How scores work"
+          onPress={() => navigation.navigate('TextPage', { page: 'scores' })}
+        />
+      </RowGroup>
+      <Typography variant="caption" color="onSurfaceVariant" align="center">
+        {RESULT_DISCLAIMER}
+      </Typography>
+    </>
+  );
+}

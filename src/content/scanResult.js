@@ -1,0 +1,76 @@
+import {
+  chooseSummarySource,
+  listZonesByTrend,
+  listZonesWithinVariation,
+} from '../domain/scanSummary';
+import { ZONES } from '../domain/zones';
+import { formatList } from '../utils/format';
+import { TREND_LABELS } from './labels';
+
+export const RESULT_DISCLAIMER =
+  'Scores are estimates from photos, for your information. Whorl is not a medical device.';
+
+const FIXED_SUMMARIES = {
+  baseline:
+    'These scores are your starting point. Later scans are compared with them.',
+  modelChange:
+    'Whorl’s scoring was updated after your previous scan, so the two can’t be compared. Changes are measured from this scan on.',
+};
+
+export function buildHeadline(scan) {
+  if (scan.isBaseline) {
+    return 'Your baseline is set';
+  }
+  if (scan.hasModelChanged) {
+    return 'A new starting point';
+  }
+  const improvingZones = listZonesByTrend(scan, 'improving');
+  const losingZones = listZonesByTrend(scan, 'losing');
+  if (improvingZones.length > 0 && losingZones.length > 0) {
+    return 'A mixed picture this time';
+  }
+  if (improvingZones.length > 0) {
+    return `More cover ${describeLocation(improvingZones)}`;
+  }
+  if (losingZones.length > 0) {
+    return `Less cover ${describeLocation(losingZones)}`;
+  }
+  return 'Much the same as last time';
+}
+
+export function buildSummary(scan) {
+  const source = chooseSummarySource(scan);
+  if (source === 'stored') {
+    return scan.summary;
+  }
+  return source === 'trends' ? describeTrends(scan) : FIXED_SUMMARIES[source];
+}
+
+/** Puts a scan's deltas in proportion. Null for a scan without deltas. */
+export function buildVariationNote(scan, usualVariation) {
+  if (scan.isBaseline || scan.hasModelChanged) {
+    return null;
+  }
+  const caveat = 'One week cannot show real change.';
+  const zones = listZonesWithinVariation(scan, usualVariation);
+  if (zones.length === 0) {
+    return caveat;
+  }
+  return `The change ${describeLocation(zones)} is within your usual variation. ${caveat}`;
+}
+
+function describeLocation(zones) {
+  return zones.length === ZONES.length
+    ? 'in every zone'
+    : `at the ${formatList(zones)}`;
+}
+
+function describeTrends(scan) {
+  const clauses = Object.entries(TREND_LABELS).flatMap(([trend, label]) => {
+    const zones = listZonesByTrend(scan, trend);
+    return zones.length > 0
+      ? [`${label.toLowerCase()} ${describeLocation(zones)}`]
+      : [];
+  });
+  return `Since your previous scan: ${clauses.join(', ')}.`;
+}
