@@ -1,0 +1,37 @@
+import { AppRegistry, Dimensions } from 'react-native';
+import App from '../../src/App';
+import { applyPendingScenario } from './applyPendingScenario';
+import { createPreviewServices } from './createPreviewServices';
+import PhoneScreen from './PhoneScreen';
+import {
+  simulateForeground,
+  simulateSystemEvents,
+} from './simulateSystemEvents';
+import { activity, controls } from './stores';
+
+export async function startApp(rootElement) {
+  const services = await createPreviewServices();
+  await applyPendingScenario(services);
+  simulateSystemEvents();
+
+  const query = new URLSearchParams(location.search);
+  // react-native-web always reports 1. Screenshots with large text need the layout to adapt.
+  Dimensions.get('window').fontScale = Number(query.get('fontScale') ?? 1);
+
+  function PreviewApp() {
+    return (
+      <PhoneScreen
+        hasSystemBars={query.has('systemBars')}
+        clock={services.clock}
+      >
+        <App services={services} />
+      </PhoneScreen>
+    );
+  }
+
+  AppRegistry.registerComponent('Whorl', () => PreviewApp);
+  AppRegistry.runApplication('Whorl', { rootTag: rootElement });
+
+  // For the control panel and the Playwright fixtures.
+  window.whorlPreview = { activity, controls, services, simulateForeground };
+}

@@ -1,0 +1,5 @@
+import { useSyncExternalStore } from 'react';
+
+export function useSharedStore(store) {
+  return useSyncExternalStore(store.subscribe, store.getState);
+}

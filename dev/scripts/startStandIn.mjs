@@ -1,0 +1,14 @@
+import {
+  createStandInServerCommand,
+  requireVirtualEnvironment,
+  runCommands,
+} from './processes.mjs';
+
+requireVirtualEnvironment();
+runCommands([
+  createStandInServerCommand(8000),
+  {
+    name: 'preview',
+    command: 'vite --config dev/vite.config.mjs --mode stand-in',
+  },
+]);

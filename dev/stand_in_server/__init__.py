@@ -1,0 +1,1 @@
+"""An in-memory server with the real API and canned results."""

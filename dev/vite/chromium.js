@@ -1,0 +1,18 @@
+import which from 'which';
+
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Playwright's launch options for the system's Chromium. */
+export function getChromiumLaunchOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    COMMAND_NAMES.map(name => which.sync(name, { nothrow: true })).find(
+      Boolean,
+    );
+  if (!executablePath) {
+    throw new Error(
+      `None of ${COMMAND_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return { executablePath, args: ['--disable-gpu'] };
+}

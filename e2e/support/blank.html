@@ -1,0 +1,2 @@
+<!doctype html>
+<link rel="icon" href="data:," />
