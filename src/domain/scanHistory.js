@@ -18,7 +18,7 @@ export function buildScoredScans(completeScans) {
 export function calculateWeekNumber(baselineDate, localDate) {
   // Travel over the date line can date a later scan before the baseline.
   const dayCount = Math.max(countDaysBetween(baselineDate, localDate), 0);
-  return Math.floor(dayCount / 7) + 1;
+  return Math.floor(dayCount / DAYS_PER_WEEK) + 1;
 }
 
 function buildScoredScan(scan, previousScan, baselineScan) {
@@ -31,8 +31,7 @@ function buildScoredScan(scan, previousScan, baselineScan) {
   return {
     ...scan,
     isBaseline,
-    // Travel over the date line can date a later scan before the baseline.
-    weekNumber: Math.floor(Math.max(dayCount, 0) / DAYS_PER_WEEK) + 1,
+    weekNumber: calculateWeekNumber(baselineScan.localDate, scan.localDate),
     previousScanId: previousScan?.id ?? null,
     previousLocalDate: previousScan?.localDate ?? null,
     hasModelChanged,
