@@ -1,6 +1,6 @@
 import { readDoseIndexes } from './checkIns';
 import { getDayOfMonth, getMonth, getWeekday } from './dates';
-import { countDueDoses } from './treatmentSchedule';
+import { countDueDoses, listDoseIndexes } from './treatmentSchedule';
 
 /**
  * @typedef {object} Routine
@@ -60,4 +60,15 @@ export function countDoses(routine, localDate) {
     takenCount += checkIn.takenDoseIndexes.length;
   }
   return { dueCount, takenCount };
+}
+
+/** The doses after one more press: the earliest missing dose is added, and a finished check-in is cleared. */
+export function advanceDoses({ doseCount, takenDoseIndexes, isDone }) {
+  if (isDone) {
+    return [];
+  }
+  const nextDoseIndex = listDoseIndexes(doseCount).find(
+    doseIndex => !takenDoseIndexes.includes(doseIndex),
+  );
+  return [...takenDoseIndexes, nextDoseIndex];
 }

@@ -9,6 +9,7 @@ export default function PillButton({
   label,
   icon,
   color = 'primary',
+  containerColor = 'surface',
   ...touchableProps
 }) {
   const { colors } = useTheme();
@@ -23,7 +24,7 @@ export default function PillButton({
         style={[
           styles.pill,
           {
-            backgroundColor: colors.surface,
+            backgroundColor: colors[containerColor],
             borderColor: colors.outlineVariant,
           },
         ]}

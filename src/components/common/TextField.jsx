@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { radii, spacing, useTheme } from '../../theme';
-import Typography from './Typography';
+import { radii, useTheme } from '../../theme';
+import LabelledField from './LabelledField';
 
 /** A text input with its label above and its error or hint below. */
 export default function TextField({
@@ -12,37 +12,22 @@ export default function TextField({
   ...inputProps
 }) {
   const { colors } = useTheme();
-  const hasError = Boolean(errorMessage);
 
   return (
-    <View style={styles.field}>
-      <Typography variant="secondaryStrong" color="onSurfaceVariant">
-        {label}
-      </Typography>
+    <LabelledField label={label} hint={hint} errorMessage={errorMessage}>
       <TextInput
         mode="outlined"
         aria-label={label}
-        error={hasError}
+        error={Boolean(errorMessage)}
         placeholderTextColor={colors.onSurfaceVariant}
         outlineStyle={styles.outline}
         style={[{ backgroundColor: colors.surface }, style]}
         {...inputProps}
       />
-      {hasError && (
-        <Typography role="alert" variant="secondary" color="error">
-          {errorMessage}
-        </Typography>
-      )}
-      {!hasError && Boolean(hint) && (
-        <Typography variant="secondary" color="onSurfaceVariant">
-          {hint}
-        </Typography>
-      )}
-    </View>
+    </LabelledField>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
   outline: { borderRadius: radii.button },
 });
