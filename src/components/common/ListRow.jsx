@@ -15,6 +15,7 @@ export default function ListRow({
   leading,
   title,
   subtitle,
+  subtitleLineCount,
   trailing,
   style,
   ...containerProps
@@ -33,7 +34,11 @@ export default function ListRow({
           {title}
         </Typography>
         {Boolean(subtitle) && (
-          <Typography variant="secondary" color="onSurfaceVariant">
+          <Typography
+            variant="secondary"
+            color="onSurfaceVariant"
+            numberOfLines={subtitleLineCount}
+          >
             {subtitle}
           </Typography>
         )}

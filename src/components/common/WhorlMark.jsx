@@ -1,12 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme';
-
-const STRAND_PATH = 'M 7 -5 C 17 -17 12 -37 -9 -44';
-const STRAND_COUNT = 7;
-const STRAND_ANGLES = Array.from(
-  { length: STRAND_COUNT },
-  (_, index) => (index * 360) / STRAND_COUNT,
-);
+import { LOGO } from '../../theme/logo';
 
 /** The logo: a hair whorl. `color` names a colour token. */
 export default function WhorlMark({
@@ -22,13 +16,13 @@ export default function WhorlMark({
       aria-hidden
       width={size}
       height={size}
-      viewBox="-50 -50 100 100"
+      viewBox={LOGO.viewBox}
       style={style}
     >
-      {STRAND_ANGLES.map(angle => (
+      {LOGO.angles.map(angle => (
         <Path
           key={angle}
-          d={STRAND_PATH}
+          d={LOGO.strandPath}
           transform={`rotate(${angle})`}
           fill="none"
           stroke={colors[color]}

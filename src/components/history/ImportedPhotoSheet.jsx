@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { ZONE_LABELS } from '../../content/labels';
+import { useServices } from '../../context/ServicesContext';
+import { toInstant, toLocalDate } from '../../domain/dates';
+import { importedPhotoChanged } from '../../store/slices/importedPhotosSlice';
+import { toastShown } from '../../store/slices/sessionSlice';
+import { deleteImportedPhoto } from '../../store/thunks/deleteImportedPhoto';
+import { formatDate } from '../../utils/format';
+import { logError } from '../../utils/logError';
+import ConfirmDialog from '../common/ConfirmDialog';
+import ListRow from '../common/ListRow';
+import RowGroup from '../common/RowGroup';
+import Sheet from '../common/Sheet';
+import ZoneControl from './ZoneControl';
+
+/** Changes an imported photo's date or zone, or deletes it. */
+export default function ImportedPhotoSheet({ photo, onDismiss }) {
+  const dispatch = useDispatch();
+  const { clock, DateTimePicker } = useServices();
+  const [isPickingDate, setIsPickingDate] = useState(false);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  function changeDate(date) {
+    setIsPickingDate(false);
+    dispatch(
+      importedPhotoChanged({ id: photo.id, localDate: toLocalDate(date) }),
+    );
+  }
+
+  function changeZone(zone) {
+    if (zone !== photo.zone) {
+      onDismiss();
+      dispatch(importedPhotoChanged({ id: photo.id, zone }));
+      dispatch(toastShown(`Photo moved to ${ZONE_LABELS[zone]}.`));
+    }
+  }
+
+  async function deletePhoto() {
+    onDismiss();
+    try {
+      await dispatch(deleteImportedPhoto(photo));
+    } catch (error) {
+      logError('Failed to delete an imported photo', error);
+      dispatch(toastShown('The photo could not be deleted. Try again.'));
+    }
+  }
+
+  if (isConfirmingDeletion) {
+    return (
+      <ConfirmDialog
+        isDestructive
+        title="Delete this photo?"
+        message="It is removed from Whorl. The original in your gallery is not affected."
+        confirmLabel="Delete"
+        onConfirm={deletePhoto}
+        onCancel={() => setIsConfirmingDeletion(false)}
+      />
+    );
+  }
+  return (
+    <Sheet title="Imported photo" onDismiss={onDismiss}>
+      <ZoneControl
+        label="Zone of this photo"
+        zone={photo.zone}
+        onChange={changeZone}
+      />
+      <RowGroup>
+        <ListRow
+          icon="calendar-edit-outline"
+          title="Change date"
+          subtitle={formatDate(photo.localDate, 'dayMonthYear')}
+          onPress={() => setIsPickingDate(true)}
+        />
+        <ListRow
+          icon="trash-can-outline"
+          tone="error"
+          title="Delete photo"
+          trailing={null}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      </RowGroup>
+      {isPickingDate && (
+        <DateTimePicker
+          mode="date"
+          title="Date of the photo"
+          value={toInstant(photo.localDate, '00:00')}
+          maximumDate={clock.getNow()}
+          onConfirm={changeDate}
+          onDismiss={() => setIsPickingDate(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

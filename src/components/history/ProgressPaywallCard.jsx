@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import Button from '../common/Button';
+import Card from '../common/Card';
+import Illustration from '../common/Illustration';
+import ListRow from '../common/ListRow';
+import Typography from '../common/Typography';
+
+const BENEFITS = [
+  {
+    icon: 'chart-line',
+    title: 'Your trend over months',
+    subtitle: 'A chart for every zone',
+  },
+  {
+    icon: 'compare',
+    title: 'Timeline and Compare',
+    subtitle: 'Any two photos, lined up',
+  },
+  {
+    icon: 'file-document-outline',
+    title: 'A report for your doctor',
+    subtitle: 'Photos, scores and routine',
+  },
+];
+
+/** What Progress shows with Whorl Plus. */
+export default function ProgressPaywallCard() {
+  const navigation = useNavigation();
+
+  return (
+    <Card style={styles.card}>
+      <Illustration icon="chart-line" />
+      <View style={styles.text}>
+        <Typography role="heading" variant="heading" align="center">
+          Is your hair changing?
+        </Typography>
+        <Typography color="onSurfaceVariant" align="center">
+          Whorl Plus follows your weekly scans and tells real change from a bad
+          hair day.
+        </Typography>
+      </View>
+      <View>
+        {BENEFITS.map(benefit => (
+          <ListRow key={benefit.title} {...benefit} />
+        ))}
+      </View>
+      <Button
+        label="See Whorl Plus"
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg, padding: spacing.gutter },
+  text: { gap: spacing.sm },
+});

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { describePhoto } from '../../content/photoHistory';
+import { useServices } from '../../context/ServicesContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { radii, spacing } from '../../theme';
+import StoredPhoto from '../photos/StoredPhoto';
+
+const MIN_HEIGHT = 200;
+
+/** The largest size at which the whole photo fits a page. */
+function fitPhoto(photo, pageSize) {
+  const scale = Math.min(
+    (pageSize.width - 2 * spacing.gutter) / photo.width,
+    pageSize.height / photo.height,
+  );
+  return { width: photo.width * scale, height: photo.height * scale };
+}
+
+/** One page per photo. Only the current page and its two neighbours load theirs. */
+export default function TimelinePager({ entries, pageIndex, onPageChange }) {
+  const { Pager } = useServices();
+  const [pageSize, handleLayout] = useLayoutSize();
+
+  return (
+    <View onLayout={handleLayout} style={styles.frame}>
+      <Pager
+        pageIndex={pageIndex}
+        onPageChange={onPageChange}
+        style={StyleSheet.absoluteFill}
+      >
+        {entries.map((entry, index) => (
+          <View key={entry.id} collapsable={false}>
+            {Math.abs(index - pageIndex) <= 1 && (
+              <View
+                aria-hidden={index !== pageIndex}
+                style={[styles.page, pageSize]}
+              >
+                <StoredPhoto
+                  variant="full"
+                  photo={entry.photo}
+                  label={describePhoto(entry)}
+                  style={[
+                    styles.photo,
+                    pageSize && fitPhoto(entry.photo, pageSize),
+                  ]}
+                />
+              </View>
+            )}
+          </View>
+        ))}
+      </Pager>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, minHeight: MIN_HEIGHT, marginHorizontal: -spacing.gutter },
+  page: { alignItems: 'center', justifyContent: 'center' },
+  photo: { borderRadius: radii.hero },
+});

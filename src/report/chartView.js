@@ -1,0 +1,48 @@
+import { area, curveMonotoneX, line } from 'd3-shape';
+import { ZONE_LABELS } from '../content/labels';
+import { ZONES } from '../domain/zones';
+import { buildDotPaths, layOutChart } from '../utils/chartLayout';
+
+const CHART_SIZE = { width: 700, plotHeight: 150 };
+
+/** The values of the chart template: the screen's chart as plain SVG paths. */
+export function buildChartView(chartData) {
+  const layout = layOutChart(chartData, { zones: ZONES, ...CHART_SIZE });
+  const { width, height, plot, scaleX, scaleY, markers, scoreLabels } = layout;
+  const getX = sample => scaleX(sample.day);
+  const buildLinePath = line(getX, sample => scaleY(sample.score)).curve(
+    curveMonotoneX,
+  );
+  const buildBandPath = area(
+    getX,
+    sample => scaleY(sample.lowScore),
+    sample => scaleY(sample.highScore),
+  ).curve(curveMonotoneX);
+
+  const series = ZONES.map(zone => {
+    const { points, lines } = chartData.series[zone];
+    return {
+      zone,
+      label: ZONE_LABELS[zone],
+      bandPath: lines.map(buildBandPath).join(''),
+      linePath: lines.map(buildLinePath).join(''),
+      ...buildDotPaths(points, layout),
+    };
+  });
+
+  return {
+    width,
+    height,
+    plot,
+    series,
+    markers,
+    scoreLabels,
+    hasBand: chartData.hasBand,
+    hasExcludedScan: chartData.hasExcludedScan,
+    scoreTicks: layout.scoreTicks.map(score => ({ score, y: scaleY(score) })),
+    dateTicks: layout.dateTicks.map(({ day, text }) => ({
+      text,
+      x: scaleX(day),
+    })),
+  };
+}
