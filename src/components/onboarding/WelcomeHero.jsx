@@ -1,8 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import crownImage from '../../assets/heads/crown.jpg';
-import hairlineImage from '../../assets/heads/hairline.jpg';
-import templesImage from '../../assets/heads/temples.jpg';
+import { EXAMPLE_PHOTOS } from '../../content/examplePhotos';
 import {
   PHOTO_ASPECT_RATIO,
   radii,
@@ -42,13 +40,13 @@ export default function WelcomeHero() {
         style={styles.photos}
       >
         <View style={[frame, styles.leftFrame]}>
-          <Image source={hairlineImage} style={styles.image} />
+          <Image source={EXAMPLE_PHOTOS.hairline} style={styles.image} />
         </View>
         <View style={[frame, styles.rightFrame]}>
-          <Image source={templesImage} style={styles.image} />
+          <Image source={EXAMPLE_PHOTOS.temples} style={styles.image} />
         </View>
         <View style={frame}>
-          <Image source={crownImage} style={styles.image} />
+          <Image source={EXAMPLE_PHOTOS.crown} style={styles.image} />
         </View>
       </View>
     </View>
