@@ -1,0 +1,1 @@
+"""Routes. They parse and serialise; `whorl.services` holds the logic."""

@@ -1,0 +1,1 @@
+"""Logic shared by the API, the worker and the command line."""

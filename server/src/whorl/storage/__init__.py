@@ -1,0 +1,12 @@
+"""Photo storage: a directory by default, or an S3 bucket."""
+
+from whorl.settings import Settings
+from whorl.storage.base import PhotoStorage
+from whorl.storage.directory import DirectoryStorage
+from whorl.storage.s3 import S3Storage
+
+
+def create_storage(settings: Settings) -> PhotoStorage:
+    if settings.s3_bucket:
+        return S3Storage(settings.s3_bucket, settings.s3_endpoint_url)
+    return DirectoryStorage(settings.photo_directory)

@@ -1,0 +1,1 @@
+"""Observations and summaries, the only server text that users read."""

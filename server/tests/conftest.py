@@ -1,0 +1,128 @@
+"""Fixtures on a database, a queue and a photo directory that belong to this test run."""
+
+import shutil
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import ExitStack, closing
+from dataclasses import replace
+
+import pytest
+from sqlalchemy import delete
+
+from harness.device import DeviceClient
+from harness.isolation import create_temporary_database, create_temporary_queue
+from harness.processes import run_worker_process
+from tests.support.api_server import run_api_thread
+from tests.support.factories import create_photos
+from tests.support.fake_worker import FakeScorer, build_worker_command
+from tests.support.stored_data import StoredData
+from whorl.models import Device
+from whorl.resources import create_resources
+from whorl.settings import Settings
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    with create_temporary_database() as database_url, create_temporary_queue() as queue_name:
+        # `model_construct` ignores the environment, so that tests never use a developer's bucket.
+        yield Settings.model_construct(
+            database_url=database_url,
+            redis_url=Settings().redis_url,
+            queue_name=queue_name,
+            photo_directory=tmp_path_factory.mktemp("photos"),
+            worker_concurrency=1,
+            log_level="DEBUG",
+        )
+
+
+@pytest.fixture(scope="session")
+def resources(settings):
+    with closing(create_resources(settings)) as resources:
+        yield resources
+
+
+@pytest.fixture(scope="session")
+def client(settings):
+    with run_api_thread(create_resources(settings)) as client:
+        yield client
+
+
+@pytest.fixture(scope="session")
+def session_scorer(tmp_path_factory):
+    return FakeScorer(tmp_path_factory.mktemp("scorer"))
+
+
+@pytest.fixture(scope="session")
+def worker(settings, session_scorer):
+    with run_worker_process(settings, build_worker_command(session_scorer)) as worker:
+        yield worker
+
+
+@pytest.fixture
+def scorer(session_scorer):
+    yield session_scorer
+    session_scorer.resume_measurements()
+
+
+@pytest.fixture
+def stored(settings, resources):
+    """The stored data, which is empty at the start of each test."""
+    stored = StoredData(resources.engine, settings.photo_directory)
+    stored.execute_statement(delete(Device))
+    shutil.rmtree(settings.photo_directory)
+    settings.photo_directory.mkdir()
+    return stored
+
+
+@pytest.fixture
+def device(client, worker, stored):
+    return DeviceClient(client)
+
+
+@pytest.fixture
+def other_device(client):
+    return DeviceClient(client)
+
+
+@pytest.fixture
+def scan(device):
+    """An uploaded scan that scores hairline 40, crown 50 and temples 60."""
+    return device.upload_scan(create_photos())
+
+
+@pytest.fixture
+def exit_stack():
+    with ExitStack() as exit_stack:
+        yield exit_stack
+
+
+@pytest.fixture
+def executor():
+    with ThreadPoolExecutor(max_workers=64) as executor:
+        yield executor
+
+
+@pytest.fixture
+def override_settings(settings, exit_stack):
+    """Return settings with a queue of this test's own, which the shared worker does not read."""
+    queue_name = exit_stack.enter_context(create_temporary_queue())
+    return lambda **overrides: settings.model_copy(update={"queue_name": queue_name, **overrides})
+
+
+@pytest.fixture
+def start_api(override_settings, exit_stack, stored):
+    """Start an API on this test's queue and return a device that uses it."""
+
+    def start_api(storage=None, **overrides):
+        resources = create_resources(override_settings(**overrides))
+        resources = replace(resources, storage=storage or resources.storage)
+        return DeviceClient(exit_stack.enter_context(run_api_thread(resources)))
+
+    return start_api
+
+
+@pytest.fixture
+def start_worker(override_settings, exit_stack, scorer):
+    """Start a worker on this test's queue."""
+    return lambda **overrides: exit_stack.enter_context(
+        run_worker_process(override_settings(**overrides), build_worker_command(scorer))
+    )
