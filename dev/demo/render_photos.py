@@ -20,7 +20,7 @@ PHOTO_DIRECTORY = Path(__file__).parent / "photos"
 WEEK_COUNT = 26
 PHOTO_SIZE = (648, 864)
 JPEG_QUALITY = 80
-INITIAL_EXTRA_VERTEX_RADIUS_CM = 1.6
+INITIAL_EXTRA_VERTEX_RADIUS_CM = 1.45
 REGROWTH_WEEKS = (6, 24)
 
 
@@ -33,7 +33,7 @@ def build_person(week_number: int, rng: np.random.Generator) -> Person:
         vertex_radius=person.loss.vertex_radius
         + INITIAL_EXTRA_VERTEX_RADIUS_CM * remaining_fraction,
         # Represents the way that hair lies differently from week to week.
-        top_density=person.loss.top_density * rng.normal(1, 0.025),
+        top_density=person.loss.top_density * rng.normal(1, 0.012),
     )
     return replace(person, loss=loss)
 

@@ -61,10 +61,10 @@ export default function PreviewPage() {
           <DataSection onRestart={() => getAppWindow().location.reload()} />
           <PhoneSection display={display} onDisplayChange={setDisplay} />
           <CameraSection />
+          <FaultsSection />
           <BillingSection />
           <PermissionsSection />
           {import.meta.env.MODE === 'stand-in' && <ServerSection />}
-          <FaultsSection />
           <ActivitySection onReminderPress={pressReminder} />
         </div>
       </aside>

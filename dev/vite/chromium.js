@@ -14,5 +14,5 @@ export function getChromiumLaunchOptions() {
       `None of ${COMMAND_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
     );
   }
-  return { executablePath, args: ['--disable-gpu'] };
+  return { executablePath, args: ['--disable-gpu', '--font-render-hinting=none'] };
 }

@@ -9,6 +9,8 @@ const IGNORED_MESSAGES = [
   /^Animated: `useNativeDriver` is not supported/,
   /^\[Reanimated\] Reduced motion setting is enabled/,
   /^BackHandler is not supported on web/,
+  // Victory passes this phone-only prop to every SVG shape.
+  /^React does not recognize the .* accessibilityHint /,
 ];
 
 /** Returns a set that grows with the page's uncaught errors, console errors and warnings. */
