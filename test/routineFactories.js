@@ -87,3 +87,26 @@ export function createCheckIns(
   }
   return checkIns;
 }
+
+/** The inputs of `buildReminderSchedule`: a daily treatment, and a scan due on Fridays. */
+export function createReminderInputs({
+  settings,
+  treatments = [createTreatment()],
+  checkIns = {},
+  nextScanDate = '2027-01-08',
+  scanDates = [],
+} = {}) {
+  return {
+    settings: {
+      scanWeekday: 5,
+      scanReminderOn: true,
+      scanReminderTime: '09:00',
+      dailyReminderOn: true,
+      dailyReminderTime: '20:00',
+      ...settings,
+    },
+    routine: { treatments, checkIns },
+    nextScanDate,
+    scanDates,
+  };
+}

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
 import { buildReminderSchedule } from '../domain/reminderSchedule';
@@ -9,6 +8,7 @@ import {
   toastShown,
 } from '../store/slices/sessionSlice';
 import { logError } from '../utils/logError';
+import { useIsForeground } from './useIsForeground';
 
 /** Keeps the phone's scheduled notifications in step with the settings, routine and scans. */
 export function useReminderSchedule() {
@@ -16,27 +16,18 @@ export function useReminderSchedule() {
   const { clock, reminders } = useServices();
   const inputs = useSelector(selectReminderInputs);
   const isPermitted = useSelector(selectNotificationPermission) === 'granted';
+  // Each return to the foreground reschedules, as the date or time zone may have changed.
+  const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (!isPermitted) {
-      return undefined;
+    if (!isPermitted || !isForeground) {
+      return;
     }
-    async function scheduleReminders() {
-      try {
-        await reminders.schedule(buildReminderSchedule(inputs, clock.getNow()));
-      } catch (error) {
+    reminders
+      .schedule(buildReminderSchedule(inputs, clock.getNow()))
+      .catch(error => {
         logError('Failed to schedule reminders', error);
         dispatch(toastShown('Your reminders could not be updated.'));
-      }
-    }
-    scheduleReminders();
-
-    // The date or time zone may have changed while the app was in the background.
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        scheduleReminders();
-      }
-    });
-    return () => subscription.remove();
-  }, [clock, dispatch, inputs, isPermitted, reminders]);
+      });
+  }, [clock, dispatch, inputs, isForeground, isPermitted, reminders]);
 }

@@ -1,11 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/common/Button';
-import ConfirmDialog from '../../components/common/ConfirmDialog';
+import DiscardGuard from '../../components/common/DiscardGuard';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
@@ -51,14 +49,8 @@ export default function TreatmentFormScreen({ navigation, route }) {
   });
   const [isDeleting, setIsDeleting] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
-  const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(formState.isDirty && !isFinished, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
-
-  // Closes after the render that releases `usePreventRemove`.
+  // Closes after the render that disables `DiscardGuard`.
   useEffect(() => {
     if (isFinished) {
       navigation.goBack();
@@ -70,11 +62,6 @@ export default function TreatmentFormScreen({ navigation, route }) {
       treatmentId ? editTreatment(treatmentId, values) : addTreatment(values),
     );
     setIsFinished(true);
-  }
-
-  function discardChanges() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
   }
 
   const deleteButton = (
@@ -110,17 +97,12 @@ export default function TreatmentFormScreen({ navigation, route }) {
           onCancel={() => setIsDeleting(false)}
         />
       )}
-      {blockedAction && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="What you entered has not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={discardChanges}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard
+        isEnabled={formState.isDirty && !isFinished}
+        title="Discard your changes?"
+        message="What you entered has not been saved."
+        cancelLabel="Keep editing"
+      />
     </Screen>
   );
 }

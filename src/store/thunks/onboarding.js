@@ -1,27 +1,15 @@
 import { getWeekday } from '../../domain/dates';
 import { disclaimerAccepted } from '../slices/deviceSlice';
-import { selectAllScans } from '../slices/scansSlice';
 import { selectToday } from '../slices/sessionSlice';
 import { settingsChanged } from '../slices/settingsSlice';
-import { selectAllTreatments } from '../slices/treatmentsSlice';
 
-/**
- * Records the acceptance and defaults the scan weekday to today's, unless the
- * user has already been asked for one or restored one with a backup.
- */
-export function acceptDisclaimer() {
-  return (dispatch, getState, { clock }) => {
-    const state = getState();
-    const isNewUser =
-      state.device.disclaimerAcceptedAt === null &&
-      selectAllScans(state).length === 0 &&
-      selectAllTreatments(state).length === 0;
-
-    if (isNewUser) {
-      dispatch(
-        settingsChanged({ scanWeekday: getWeekday(selectToday(state)) }),
-      );
+/** Records the acceptance. The first one also defaults the scan weekday to today's. */
+export const acceptDisclaimer =
+  () =>
+  (dispatch, getState, { clock }) => {
+    if (getState().device.disclaimerAcceptedAt === null) {
+      const scanWeekday = getWeekday(selectToday(getState()));
+      dispatch(settingsChanged({ scanWeekday }));
     }
     dispatch(disclaimerAccepted(clock.getNow().toISOString()));
   };
-}

@@ -15,8 +15,9 @@ import {
 } from '../slices/treatmentsSlice';
 
 /** @param values The output of `treatmentFormSchema`. */
-export function addTreatment(values) {
-  return (dispatch, getState, { clock }) => {
+export const addTreatment =
+  values =>
+  (dispatch, getState, { clock }) => {
     dispatch(
       treatmentAdded({
         id: generateUuid(),
@@ -26,20 +27,16 @@ export function addTreatment(values) {
       }),
     );
   };
-}
 
 /** A changed schedule applies from today. */
-export function editTreatment(id, values) {
-  return (dispatch, getState) => {
-    dispatch(
-      treatmentEdited({ id, values, fromDate: selectToday(getState()) }),
-    );
-  };
-}
+export const editTreatment = (id, values) => (dispatch, getState) => {
+  dispatch(treatmentEdited({ id, values, fromDate: selectToday(getState()) }));
+};
 
 /** Archives a treatment that has check-ins, and removes one that has none. */
-export function deleteTreatment(id) {
-  return (dispatch, getState, { clock }) => {
+export const deleteTreatment =
+  id =>
+  (dispatch, getState, { clock }) => {
     const checkIns = selectCheckIns(getState());
     if (!hasCheckIns(checkIns, id)) {
       dispatch(treatmentRemoved(id));
@@ -57,17 +54,15 @@ export function deleteTreatment(id) {
       }),
     );
   };
-}
 
-export function restoreTreatment(id) {
-  return (dispatch, getState) => {
-    dispatch(treatmentRestored({ id, fromDate: selectToday(getState()) }));
-  };
-}
+export const restoreTreatment = id => (dispatch, getState) => {
+  dispatch(treatmentRestored({ id, fromDate: selectToday(getState()) }));
+};
 
 /** Replaces the doses taken for `checkIn`, with a stronger haptic when that completes its date. */
-export function recordDoses({ treatment, localDate }, takenDoseIndexes) {
-  return (dispatch, getState, { haptics }) => {
+export const recordDoses =
+  ({ treatment, localDate }, takenDoseIndexes) =>
+  (dispatch, getState, { haptics }) => {
     dispatch(
       checkInChanged({
         treatmentId: treatment.id,
@@ -81,4 +76,3 @@ export function recordDoses({ treatment, localDate }, takenDoseIndexes) {
       haptics.signalSelection();
     }
   };
-}

@@ -1,0 +1,109 @@
+import { act, renderHookAsync } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { Provider } from 'react-redux';
+import { createScan, TODAY } from '../../../test/factories';
+import { setUpStore } from '../../../test/launchStore';
+import {
+  createTreatment,
+  createTreatmentValues,
+} from '../../../test/routineFactories';
+import { ServicesContext } from '../../context/ServicesContext';
+import { selectToast } from '../../store/slices/sessionSlice';
+import { settingsChanged } from '../../store/slices/settingsSlice';
+import { deleteScan } from '../../store/thunks/capture';
+import { editTreatment, recordDoses } from '../../store/thunks/routine';
+import { useReminderSchedule } from '../useReminderSchedule';
+
+const serum = createTreatment();
+
+async function renderSchedule(options) {
+  const { store, services } = await setUpStore({
+    treatments: [serum],
+    ...options,
+  });
+  const wrapper = ({ children }) => (
+    <ServicesContext value={services}>
+      <Provider store={store}>{children}</Provider>
+    </ServicesContext>
+  );
+  await renderHookAsync(useReminderSchedule, { wrapper });
+  return { store, services };
+}
+
+function getNextReminderId({ reminders }, kind) {
+  return reminders.scheduledReminders.find(reminder => reminder.kind === kind)
+    .id;
+}
+
+test('reschedules when a setting changes', async () => {
+  const { store, services } = await renderSchedule();
+
+  await act(async () => store.dispatch(settingsChanged({ scanWeekday: 0 })));
+
+  expect(getNextReminderId(services, 'scan')).toBe('scan-2027-01-10');
+});
+
+test('drops the reminder of today after the last check-in', async () => {
+  const { store, services } = await renderSchedule();
+
+  await act(async () =>
+    store.dispatch(recordDoses({ treatment: serum, localDate: TODAY }, [0])),
+  );
+
+  expect(getNextReminderId(services, 'routine')).toBe('routine-2027-01-09');
+});
+
+test('reschedules when a treatment is edited', async () => {
+  const { store, services } = await renderSchedule();
+  const values = createTreatmentValues({ weekdays: [1] });
+
+  await act(async () => store.dispatch(editTreatment(serum.id, values)));
+
+  expect(getNextReminderId(services, 'routine')).toBe('routine-2027-01-11');
+});
+
+test('reschedules when the scans change', async () => {
+  const scan = createScan();
+  const { store, services } = await renderSchedule({
+    scans: [scan],
+    settings: { scanReminderTime: '18:00' },
+  });
+  expect(getNextReminderId(services, 'scan')).toBe('scan-2027-01-15');
+
+  await act(() => store.dispatch(deleteScan(scan.id)));
+
+  expect(getNextReminderId(services, 'scan')).toBe('scan-2027-01-08');
+});
+
+test('reschedules on returning to the foreground', async () => {
+  const { services } = await renderSchedule();
+  const [, setAppState] = AppState.addEventListener.mock.lastCall;
+  await act(async () => setAppState('background'));
+  services.clock.setNow('2027-01-20T10:00');
+
+  await act(async () => setAppState('active'));
+
+  expect(getNextReminderId(services, 'routine')).toBe('routine-2027-01-20');
+});
+
+test('schedules nothing without the notification permission', async () => {
+  const { services } = await renderSchedule({
+    session: { notificationPermission: 'denied' },
+  });
+
+  expect(services.reminders.schedule).not.toHaveBeenCalled();
+});
+
+test('tells the user when scheduling fails', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const { store, services } = await renderSchedule();
+  services.reminders.schedule.mockRejectedValue(
+    new Error('Alarm limit reached'),
+  );
+
+  await act(async () => store.dispatch(settingsChanged({ scanWeekday: 0 })));
+
+  expect(selectToast(store.getState()).message).toBe(
+    'Your reminders could not be updated.',
+  );
+});
