@@ -1,7 +1,12 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from './dev/vite/chromium';
-import { OUTPUT_DIRECTORY, TIME_ZONE, VIEWPORT } from './e2e/support/settings';
-import { listWebServers } from './e2e/support/webServers';
+import { getChromiumLaunchOptions } from './dev/vite/chromium.mjs';
+import {
+  EXTERNAL_PREVIEW_URL,
+  OUTPUT_DIRECTORY,
+  TIME_ZONE,
+  VIEWPORT,
+} from './e2e/support/settings';
+import { PREVIEW_URL, webServers } from './e2e/support/webServers';
 
 // Test data is built in Node and must have the browser's local dates.
 process.env.TZ = TIME_ZONE;
@@ -16,6 +21,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
+    baseURL: EXTERNAL_PREVIEW_URL ?? PREVIEW_URL,
     launchOptions: getChromiumLaunchOptions(),
     actionTimeout: 15_000,
     locale: 'en-GB',
@@ -32,5 +38,5 @@ export default defineConfig({
       use: { deviceScaleFactor: 2 },
     },
   ],
-  webServer: listWebServers(),
+  webServer: EXTERNAL_PREVIEW_URL ? [] : webServers,
 });

@@ -8,6 +8,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./preview/main.jsx"></script>
+    <script type="module" src="./preview/main.js"></script>
   </body>
 </html>

@@ -1,9 +1,13 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { createApiProxy } from './vite/createApiProxy';
-import { createPdfPlugin } from './vite/createPdfPlugin';
+import { createApiProxy } from './vite/createApiProxy.mjs';
+import { createPdfPlugin } from './vite/createPdfPlugin.mjs';
 
-const API_URL = process.env.WHORL_PREVIEW_API_URL ?? 'http://127.0.0.1:8000';
+const {
+  WHORL_PREVIEW_PORT = 5173,
+  WHORL_PREVIEW_API_URL = 'http://127.0.0.1:8000',
+  WHORL_PREVIEW_STAND_IN_URL = 'http://127.0.0.1:8001',
+} = process.env;
 
 // Libraries ship their react-native-web variants as `.web.*` files, and some ship JSX in `.js` files.
 const extensions = [
@@ -35,6 +39,13 @@ export default defineConfig({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: { moduleTypes },
   },
-  server: { port: 5173, strictPort: true, proxy: createApiProxy(API_URL) },
+  server: {
+    port: Number(WHORL_PREVIEW_PORT),
+    strictPort: true,
+    proxy: {
+      ...createApiProxy('real', WHORL_PREVIEW_API_URL),
+      ...createApiProxy('standIn', WHORL_PREVIEW_STAND_IN_URL),
+    },
+  },
   clearScreen: false,
 });

@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { useEffect, useState } from 'react';
-import { API_PATH } from '../vite/protocol';
+import { SERVER_PATHS } from '../vite/protocol.mjs';
 import SegmentedControl from './SegmentedControl';
 
 const SWITCH_OPTIONS = [
@@ -16,7 +16,7 @@ export default function ServerSection() {
   const [switches, setSwitches] = useState(SWITCH_OPTIONS[0][0]);
 
   useEffect(() => {
-    axios.put(`${API_PATH}/stand-in/switches`, switches);
+    axios.put(`${SERVER_PATHS.standIn}/control/switches`, switches);
   }, [switches]);
 
   return (

@@ -33,7 +33,6 @@ export async function applyPendingScenario(services) {
   if (!scenario) {
     return;
   }
-  sessionStorage.removeItem(PENDING_SCENARIO_KEY);
 
   localStorage.clear();
   activity.setState({ calls: [], reminders: [] });
@@ -49,4 +48,5 @@ export async function applyPendingScenario(services) {
     await writeState(services.stateStorage, scenario.state);
   }
   controls.setState(scenario.controls);
+  sessionStorage.removeItem(PENDING_SCENARIO_KEY);
 }

@@ -20,12 +20,15 @@ import { createSharing } from '../services/createSharing';
 import { createSocketFactory } from '../services/createSocketFactory';
 import { createStateStorage } from '../services/createStateStorage';
 import { injectFaults } from '../services/injectFaults';
-import { API_PATH } from '../vite/protocol';
+import { SERVER_PATHS } from '../vite/protocol.mjs';
 import { blobStore, chooseFiles, downloadFile } from './browserFiles';
 import { activity, controls } from './stores';
 
-/** @returns {Promise<import('../../src/services/types').Services>} */
-export async function createPreviewServices() {
+/**
+ * @param {'real' | 'standIn'} serverKind
+ * @returns {Promise<import('../../src/services/types').Services>}
+ */
+export async function createPreviewServices(serverKind) {
   const blobUris = createBlobUris(URL);
   const files = await createFiles({ blobStore, blobUris });
 
@@ -64,7 +67,7 @@ export async function createPreviewServices() {
 
   return {
     ...services,
-    apiUrl: location.origin + API_PATH,
+    apiUrl: location.origin + SERVER_PATHS[serverKind],
     createSocket: createSocketFactory({ document, WebSocket }),
     CameraView: createCameraView(cameraView),
     DateTimePicker,

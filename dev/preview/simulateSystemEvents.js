@@ -1,4 +1,4 @@
-import { API_PATH, OFFLINE_COOKIE } from '../vite/protocol';
+import { API_PATH, OFFLINE_COOKIE } from '../vite/protocol.mjs';
 import { controls } from './stores';
 
 // On a phone these change while the app is in the background.

@@ -9,12 +9,17 @@ import {
 } from './simulateSystemEvents';
 import { activity, controls } from './stores';
 
+const DEFAULT_SERVER_KIND =
+  import.meta.env.MODE === 'stand-in' ? 'standIn' : 'real';
+
 export async function startApp(rootElement) {
-  const services = await createPreviewServices();
+  const query = new URLSearchParams(location.search);
+  const services = await createPreviewServices(
+    query.get('server') ?? DEFAULT_SERVER_KIND,
+  );
   await applyPendingScenario(services);
   simulateSystemEvents();
 
-  const query = new URLSearchParams(location.search);
   // react-native-web always reports 1. Screenshots with large text need the layout to adapt.
   Dimensions.get('window').fontScale = Number(query.get('fontScale') ?? 1);
 

@@ -6,7 +6,7 @@ import {
 
 requireVirtualEnvironment();
 runCommands([
-  createStandInServerCommand(8000),
+  createStandInServerCommand(8001),
   {
     name: 'preview',
     command: 'vite --config dev/vite.config.mjs --mode stand-in',

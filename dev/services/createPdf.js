@@ -1,4 +1,4 @@
-import { PDF_PATH } from '../vite/protocol';
+import { PDF_PATH } from '../vite/protocol.mjs';
 
 /**
  * Has the preview's server print the HTML.

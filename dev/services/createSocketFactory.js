@@ -1,4 +1,4 @@
-import { API_PATH, DEVICE_ID_COOKIE } from '../vite/protocol';
+import { API_PATH, DEVICE_ID_COOKIE } from '../vite/protocol.mjs';
 
 const COOKIE_MAX_AGE_SECONDS = 10;
 

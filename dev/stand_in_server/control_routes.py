@@ -7,7 +7,7 @@ from fastapi import APIRouter, Header
 
 from stand_in_server.state import CurrentDevice, State, StoredObject, Switches
 
-router = APIRouter(prefix="/stand-in")
+router = APIRouter(prefix="/control")
 
 
 @router.put("/switches", status_code=204)

@@ -44,7 +44,7 @@ function createScenario({
 }
 
 /** The simulated phone that runs the app in `page`. */
-export function createPhone(page, deviceId) {
+export function createPhone(page, { deviceId, serverKind }) {
   const waitUntilStarted = () =>
     page.waitForFunction(() => 'whorlPreview' in window);
   const setControls = changes =>
@@ -63,7 +63,9 @@ export function createPhone(page, deviceId) {
         ([key, json]) => sessionStorage.setItem(key, json),
         [PENDING_SCENARIO_KEY, JSON.stringify(scenario)],
       );
-      await page.goto(`/?systemBars&fontScale=${FONT_SCALE}`);
+      await page.goto(
+        `/?systemBars&server=${serverKind}&fontScale=${FONT_SCALE}`,
+      );
       await waitUntilStarted();
     },
     async restartApp() {

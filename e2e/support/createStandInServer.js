@@ -1,4 +1,4 @@
-import { API_PATH } from '../../dev/vite/protocol';
+import { SERVER_PATHS } from '../../dev/vite/protocol.mjs';
 
 /** Controls the stand-in server for one device, so that tests can run in parallel. */
 export function createStandInServer(request, deviceId) {
@@ -10,14 +10,14 @@ export function createStandInServer(request, deviceId) {
   return {
     /** Replaces all switches; see `Switches` in dev/stand_in_server/state.py. */
     async setSwitches(switches) {
-      await request.put(`${API_PATH}/stand-in/switches`, {
+      await request.put(`${SERVER_PATHS.standIn}/control/switches`, {
         ...options,
         data: switches,
       });
     },
     async listObjects() {
       const response = await request.get(
-        `${API_PATH}/stand-in/objects`,
+        `${SERVER_PATHS.standIn}/control/objects`,
         options,
       );
       return response.json();

@@ -4,7 +4,6 @@ import { collectConsoleProblems } from './consoleProblems';
 import { createPhone } from './createPhone';
 import { createStandInServer } from './createStandInServer';
 import { serveLocalFiles } from './stateFiles';
-import { getPreviewUrl } from './webServers';
 
 export { expect };
 
@@ -13,8 +12,6 @@ export const test = baseTest.extend({
   serverKind: ['standIn', { option: true }],
   /** Matches the console errors and warnings that a test causes on purpose. */
   expectedConsoleMessage: [null, { option: true }],
-
-  baseURL: ({ serverKind }, provide) => provide(getPreviewUrl(serverKind)),
 
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   deviceId: ({}, provide) => provide(randomUUID()),
@@ -26,7 +23,8 @@ export const test = baseTest.extend({
     expect([...problems], 'console errors and warnings').toEqual([]);
   },
 
-  phone: ({ page, deviceId }, provide) => provide(createPhone(page, deviceId)),
+  phone: ({ page, deviceId, serverKind }, provide) =>
+    provide(createPhone(page, { deviceId, serverKind })),
 
   standInServer: ({ request, deviceId }, provide) =>
     provide(createStandInServer(request, deviceId)),

@@ -6,11 +6,8 @@ export const VIEWPORT = { width, height };
 export const FONT_SCALE = Number(process.env.WHORL_FONT_SCALE ?? 1);
 export const OUTPUT_DIRECTORY = process.env.WHORL_OUTPUT_DIRECTORY ?? 'out';
 
-/** Previews that are already running. When one is set, Playwright starts no server. */
-export const EXTERNAL_PREVIEW_URLS = {
-  real: process.env.WHORL_REAL_PREVIEW_URL,
-  standIn: process.env.WHORL_PREVIEW_URL,
-};
+/** A preview that is already running. When it is set, Playwright starts no server. */
+export const EXTERNAL_PREVIEW_URL = process.env.WHORL_PREVIEW_URL;
 
 export const TIME_ZONE = 'Europe/London';
 /** A Friday. */

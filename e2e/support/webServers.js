@@ -1,10 +1,9 @@
 import path from 'node:path';
-import { EXTERNAL_PREVIEW_URLS, OUTPUT_DIRECTORY } from './settings';
+import { OUTPUT_DIRECTORY } from './settings';
 
-const PORTS = {
-  real: { api: 8100, preview: 5273 },
-  standIn: { api: 8101, preview: 5274 },
-};
+const API_PORTS = { real: 8100, standIn: 8101 };
+const PREVIEW_PORT = 5273;
+const START_TIMEOUT_MS = 180_000;
 const VITE_OPTIONS = '--config dev/vite.config.mjs --logLevel error';
 
 function getDatabaseUrl() {
@@ -14,11 +13,12 @@ function getDatabaseUrl() {
 }
 
 function describeApiServer(serverKind) {
-  const port = PORTS[serverKind].api;
+  const port = API_PORTS[serverKind];
   return {
     name: `${serverKind} server`,
     command: `node e2e/support/startServer.mjs ${serverKind} ${port}`,
     port,
+    timeout: START_TIMEOUT_MS,
     env: {
       DATABASE_URL: getDatabaseUrl(),
       WHORL_QUEUE_NAME: 'whorl-e2e',
@@ -31,39 +31,23 @@ function describeApiServer(serverKind) {
   };
 }
 
-function describePreviewServer(serverKind, { shouldBuild }) {
-  const { api, preview } = PORTS[serverKind];
-  const serveCommand = `npx vite preview ${VITE_OPTIONS} --port ${preview}`;
-  return {
-    name: `${serverKind} preview`,
-    command: shouldBuild
-      ? `npx vite build ${VITE_OPTIONS} && ${serveCommand}`
-      : serveCommand,
-    port: preview,
-    env: {
-      // React reports its warnings only in a development build.
-      NODE_ENV: process.env.NODE_ENV ?? 'development',
-      WHORL_PREVIEW_API_URL: `http://127.0.0.1:${api}`,
-    },
-  };
-}
+const previewServer = {
+  name: 'preview',
+  command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
+  port: PREVIEW_PORT,
+  timeout: START_TIMEOUT_MS,
+  env: {
+    // React reports its warnings only in a development build.
+    NODE_ENV: process.env.NODE_ENV ?? 'development',
+    WHORL_PREVIEW_PORT: String(PREVIEW_PORT),
+    WHORL_PREVIEW_API_URL: `http://127.0.0.1:${API_PORTS.real}`,
+    WHORL_PREVIEW_STAND_IN_URL: `http://127.0.0.1:${API_PORTS.standIn}`,
+  },
+};
 
-/** Playwright starts these in order. Both previews serve the same build. */
-export function listWebServers() {
-  if (Object.values(EXTERNAL_PREVIEW_URLS).some(Boolean)) {
-    return [];
-  }
-  return [
-    describeApiServer('real'),
-    describeApiServer('standIn'),
-    describePreviewServer('real', { shouldBuild: true }),
-    describePreviewServer('standIn', { shouldBuild: false }),
-  ];
-}
-
-export function getPreviewUrl(serverKind) {
-  return (
-    EXTERNAL_PREVIEW_URLS[serverKind] ??
-    `http://localhost:${PORTS[serverKind].preview}`
-  );
-}
+export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+export const webServers = [
+  describeApiServer('real'),
+  describeApiServer('standIn'),
+  previewServer,
+];

@@ -1,5 +1,5 @@
 import { parseCookie } from 'cookie';
-import { API_PATH, DEVICE_ID_COOKIE, OFFLINE_COOKIE } from './protocol';
+import { DEVICE_ID_COOKIE, OFFLINE_COOKIE, SERVER_PATHS } from './protocol.mjs';
 
 const getCookie = (request, name) =>
   parseCookie(request.headers.cookie ?? '')[name];
@@ -20,13 +20,14 @@ function addDeviceIdHeader(proxyRequest, request) {
   );
 }
 
-/** Vite's `proxy` option, which forwards `API_PATH` to the server at `apiUrl`. */
-export function createApiProxy(apiUrl) {
+/** An entry of Vite's `proxy` option, which forwards the path of `serverKind` to the server at `apiUrl`. */
+export function createApiProxy(serverKind, apiUrl) {
+  const prefix = SERVER_PATHS[serverKind];
   return {
-    [`${API_PATH}/`]: {
+    [`${prefix}/`]: {
       target: apiUrl,
       ws: true,
-      rewrite: path => path.slice(API_PATH.length),
+      rewrite: path => path.slice(prefix.length),
       bypass: dropOfflineRequest,
       configure(proxy) {
         proxy.on('proxyReqWs', addDeviceIdHeader);

@@ -14,5 +14,8 @@ export function getChromiumLaunchOptions() {
       `None of ${COMMAND_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
     );
   }
-  return { executablePath, args: ['--disable-gpu', '--font-render-hinting=none'] };
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--font-render-hinting=none'],
+  };
 }

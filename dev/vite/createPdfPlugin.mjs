@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { chromium } from '@playwright/test';
-import { getChromiumLaunchOptions } from './chromium';
-import { PDF_PATH } from './protocol';
+import { getChromiumLaunchOptions } from './chromium.mjs';
+import { PDF_PATH } from './protocol.mjs';
 
 async function printPdf(html) {
   const browser = await chromium.launch(getChromiumLaunchOptions());
