@@ -1,7 +1,9 @@
 """A database and a queue of one's own on the PostgreSQL and Redis that the environment names."""
 
+import tempfile
 from collections.abc import Iterator
 from contextlib import contextmanager
+from pathlib import Path
 from uuid import uuid4
 
 from alembic import command
@@ -15,6 +17,23 @@ from whorl.settings import SERVER_DIRECTORY, Settings
 
 def generate_name() -> str:
     return f"whorl_test_{uuid4().hex[:12]}"
+
+
+@contextmanager
+def create_isolated_settings() -> Iterator[Settings]:
+    """Yield default settings with a temporary database, queue and photo directory."""
+    with (
+        create_temporary_database() as database_url,
+        create_temporary_queue() as queue_name,
+        tempfile.TemporaryDirectory() as photo_directory,
+    ):
+        # `model_construct` ignores the environment, which could name a real bucket.
+        yield Settings.model_construct(
+            database_url=database_url,
+            redis_url=Settings().redis_url,
+            queue_name=queue_name,
+            photo_directory=Path(photo_directory),
+        )
 
 
 @contextmanager

@@ -9,7 +9,7 @@ import pytest
 from sqlalchemy import delete
 
 from harness.device import DeviceClient
-from harness.isolation import create_temporary_database, create_temporary_queue
+from harness.isolation import create_isolated_settings, create_temporary_queue
 from harness.processes import run_worker_process
 from tests.support.api_server import run_api_thread
 from tests.support.factories import create_photos
@@ -17,21 +17,12 @@ from tests.support.fake_worker import FakeScorer, build_worker_command
 from tests.support.stored_data import StoredData
 from whorl.models import Device
 from whorl.resources import create_resources
-from whorl.settings import Settings
 
 
 @pytest.fixture(scope="session")
-def settings(tmp_path_factory):
-    with create_temporary_database() as database_url, create_temporary_queue() as queue_name:
-        # `model_construct` ignores the environment, so that tests never use a developer's bucket.
-        yield Settings.model_construct(
-            database_url=database_url,
-            redis_url=Settings().redis_url,
-            queue_name=queue_name,
-            photo_directory=tmp_path_factory.mktemp("photos"),
-            worker_concurrency=1,
-            log_level="DEBUG",
-        )
+def settings():
+    with create_isolated_settings() as settings:
+        yield settings.model_copy(update={"worker_concurrency": 1, "log_level": "DEBUG"})
 
 
 @pytest.fixture(scope="session")

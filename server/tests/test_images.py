@@ -1,4 +1,5 @@
 import struct
+from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image
@@ -37,16 +38,41 @@ def test_small_photo_is_not_upscaled():
     assert decode_stored_photo(normalise_photo(create_photo(size=(48, 64)))).size == (48, 64)
 
 
+def test_very_narrow_photo_keeps_one_row_of_pixels():
+    assert decode_stored_photo(normalise_photo(create_photo(size=(9000, 1)))).size == (1024, 1)
+
+
+def test_orientation_is_applied_when_another_exif_tag_is_malformed():
+    orientation_entry = struct.pack(">HHIHH", ExifTags.Base.Orientation, 3, 1, 6, 0)
+    resolution_as_text_entry = struct.pack(">HHI4s", ExifTags.Base.XResolution, 2, 3, b"72")
+    header = b"Exif\x00\x00MM" + struct.pack(">HIH", 42, 8, 2)
+    exif = header + orientation_entry + resolution_as_text_entry + bytes(4)
+
+    image = decode_stored_photo(normalise_photo(create_photo(size=(48, 64), exif=exif)))
+
+    assert image.size == (64, 48)
+
+
 def test_greyscale_photo_with_a_leftover_rgb_profile_is_stored_as_rgb():
     content = encode_image(Image.new("L", (8, 8), 128), icc_profile=SRGB_PROFILE.tobytes())
 
     assert decode_stored_photo(normalise_photo(content)).getpixel((0, 0)) == (128, 128, 128)
 
 
-def test_exif_xmp_comments_and_trailing_data_are_removed():
+@pytest.mark.parametrize("options", [{}, {"restart_marker_rows": 1}, {"optimize": True}])
+def test_photo_that_needs_no_conversion_is_stored_without_loss(options):
+    content = encode_image(Image.effect_noise((64, 64), 50).convert("RGB"), **options)
+
+    stored_image = decode_stored_photo(normalise_photo(content))
+
+    assert stored_image.tobytes() == Image.open(BytesIO(content)).tobytes()
+
+
+@pytest.mark.parametrize("options", [{}, {"progressive": True}, {"size": (2000, 100)}])
+def test_exif_xmp_comments_and_trailing_data_are_removed(options):
     exif = Image.Exif()
     exif[ExifTags.Base.Artist] = "private"
-    content = create_photo(exif=exif, xmp=b"private", comment="private") + b"private"
+    content = create_photo(exif=exif, xmp=b"private", comment="private", **options) + b"private"
     assert content.count(b"private") == 4
 
     assert b"private" not in normalise_photo(content)
