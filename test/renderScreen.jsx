@@ -12,6 +12,8 @@ import { createFakeServices } from './fakes/createFakeServices';
 const TAB_NAMES = ['Home', 'Progress', 'Calendar', 'Routine'];
 const ROOT_ROUTE_NAMES = ['Onboarding', 'EraseProgress'];
 
+// Navigators and lists set state from timers, which must fire inside `act`.
+jest.useFakeTimers();
 setUpTests();
 
 function buildRoutes(route, isOnboarded) {

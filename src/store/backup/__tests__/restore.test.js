@@ -111,6 +111,8 @@ describe.each([
     await expect(restoreBackedUpScan(app)).rejects.toThrow('ENOSPC');
   });
 
+  afterEach(() => getFailingMethod(app.services).mockResolvedValue());
+
   test('the running app has the old scans', () => {
     expect(selectAllScans(app.store.getState())).toEqual([currentScan]);
   });

@@ -1,0 +1,44 @@
+import { createScan, createState } from '../../test/factories';
+import {
+  chooseImportZone,
+  openSettingsRow,
+  pickFiles,
+} from '../support/dataFlows';
+import { expect, test } from '../support/fixtures';
+import { pickDate } from '../support/gestures';
+
+test(
+  'earlier photos join the timeline with their dates',
+  { tag: '@extended' },
+  async ({ page, phone, standInServer }) => {
+    await phone.openApp({
+      state: createState({ hasPlus: true, scans: [createScan()] }),
+    });
+    await openSettingsRow(page, 'Import earlier photos');
+
+    await pickFiles(page, 'Choose photos', [
+      'e2e/fixtures/crown-2026-03-14.jpg',
+      'dev/camera/heads/crown-medium.jpg',
+    ]);
+    await expect(page.getByText('14 March 2026')).toBeVisible();
+    await page
+      .getByRole('button', { name: 'Date of photo 2, No date' })
+      .click();
+    await pickDate(page, '2026-09-01');
+    await chooseImportZone(page, 1, 'Crown');
+    await chooseImportZone(page, 2, 'Crown');
+    await page.getByRole('button', { name: 'Import 2 photos' }).click();
+    await page.getByRole('button', { name: 'See your timeline' }).click();
+
+    await expect(
+      page.getByRole('checkbox', { name: '1 September 2026, Imported' }),
+    ).toBeVisible();
+    await page
+      .getByRole('checkbox', { name: '14 March 2026, Imported' })
+      .click();
+    await expect(
+      page.getByRole('img', { name: 'Crown on 14 March 2026' }).first(),
+    ).toBeVisible();
+    expect(await standInServer.listObjects()).toEqual([]);
+  },
+);
