@@ -1,5 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 import { mapZones } from '../src/domain/zones';
+import { createEntityState } from '../src/store/entityState';
 import { rootReducer } from '../src/store/rootReducer';
 
 /** A Friday. */
@@ -79,13 +80,6 @@ export function createScan({
     isExcluded: false,
     startsHairstyle: false,
     ...overrides,
-  };
-}
-
-function createEntityState(entities) {
-  return {
-    ids: entities.map(entity => entity.id),
-    entities: Object.fromEntries(entities.map(entity => [entity.id, entity])),
   };
 }
 

@@ -20,7 +20,7 @@ import WhorlMark from '../common/WhorlMark';
 const STATUSES = {
   free: {
     title: 'Free plan',
-    message: 'Your baseline scan and your routine are free.',
+    message: 'Your baseline and routine are free.',
   },
   trial: {
     title: 'Whorl Plus trial',

@@ -18,19 +18,22 @@ function listMilestones({ hasTrial, today, nextScanDate }) {
   const unlock = {
     icon: 'lock-open-variant-outline',
     date: today,
-    text: 'Everything unlocks',
+    text: hasTrial
+      ? 'Everything unlocks'
+      : 'First payment, and everything unlocks',
   };
-  const payment = {
+  const trialEnd = {
     icon: 'credit-card-outline',
-    date: hasTrial ? addDays(today, TRIAL_DAYS) : today,
-    text: hasTrial ? 'First payment, unless you cancel' : 'First payment',
+    date: addDays(today, TRIAL_DAYS),
+    text: 'First payment, unless you cancel',
   };
   const scan = {
     icon: 'camera-outline',
     date: nextScanDate,
     text: 'Your next scan is due',
   };
-  return [unlock, payment, scan].sort((first, second) =>
+  const milestones = hasTrial ? [unlock, trialEnd, scan] : [unlock, scan];
+  return milestones.sort((first, second) =>
     countDaysBetween(second.date, first.date),
   );
 }

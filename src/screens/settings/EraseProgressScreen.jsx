@@ -25,14 +25,14 @@ const FAILURE_MESSAGES = {
     tone: 'error',
     title: 'Your data isn’t erased yet',
     message:
-      'Whorl can’t reach its server. Check your connection. It keeps trying while the app is open.',
+      'Whorl can’t reach its server, and will keep trying. Check your connection.',
   },
   unconfirmed: {
     icon: 'cloud-alert-outline',
     tone: 'error',
     title: 'Your data isn’t erased yet',
     message:
-      'The server didn’t confirm that your data is gone. Whorl keeps trying while the app is open.',
+      'The server didn’t confirm that your data is gone. Whorl will keep trying.',
   },
   storage: {
     icon: 'cellphone-remove',

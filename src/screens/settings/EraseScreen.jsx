@@ -34,6 +34,16 @@ export default function EraseScreen({ navigation }) {
         title="This can’t be undone"
         message="Every photo, score, note, treatment and check-in is erased from this phone, along with the copies of your scans on Whorl’s server."
       />
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        hint="In capital letters"
+        value={typedText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={setTypedText}
+      />
       <RowGroup>
         <ListRow
           icon="credit-card-outline"
@@ -47,16 +57,6 @@ export default function EraseScreen({ navigation }) {
           onPress={() => navigation.navigate('Backup')}
         />
       </RowGroup>
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        hint="In capital letters"
-        value={typedText}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        onChangeText={setTypedText}
-      />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import { createSlice, nanoid } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, nanoid } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 import { NewerStateError } from '../persistence/migrations';
 import { dataErased } from '../rootActions';
-import { eraseRequested } from './deviceSlice';
+import { eraseRequested, serverDataErased } from './deviceSlice';
 
 // What is true of this launch only. Never persisted.
 const initialState = {
@@ -62,11 +62,11 @@ const sessionSlice = createSlice({
             error instanceof NewerStateError ? 'newerVersion' : 'unreadable';
         }
       })
-      .addCase(eraseRequested, state => {
-        state.eraseFailure = null;
-      })
       .addCase(dataErased, state => {
         state.toast = null;
+      })
+      .addMatcher(isAnyOf(eraseRequested, serverDataErased), state => {
+        state.eraseFailure = null;
       }),
 });
 

@@ -20,11 +20,7 @@ import { submissionProgressed } from '../slices/sessionSlice';
  * Uploads and analyses `scan`. Resolves with the fields of a complete scan, or
  * with null when the scan was deleted, replaced or erased meanwhile.
  */
-export const requestAnalysis = (scan, isForeground) => async dispatch => {
-  // A background retry shows progress only once the server has answered.
-  if (isForeground) {
-    dispatch(reportProgress(scan, 'uploading', []));
-  }
+export const requestAnalysis = scan => async dispatch => {
   await dispatch(uploadPhotos(scan));
   try {
     return await dispatch(analysePhotos(scan));
@@ -39,7 +35,7 @@ export const requestAnalysis = (scan, isForeground) => async dispatch => {
   }
 };
 
-const reportProgress =
+export const reportProgress =
   (scan, phase, completedZones) => (dispatch, getState) => {
     if (selectIsSubmittable(getState(), scan)) {
       dispatch(

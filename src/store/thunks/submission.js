@@ -15,7 +15,7 @@ import {
   submissionEnded,
   toastShown,
 } from '../slices/sessionSlice';
-import { requestAnalysis } from './analysis';
+import { reportProgress, requestAnalysis } from './analysis';
 
 /**
  * Sends pending scans, oldest first and one at a time. Never rejects: each
@@ -84,9 +84,11 @@ const requeueInterruptedScans = () => (dispatch, getState) => {
 };
 
 const submitScan = (scan, isForeground) => async (dispatch, getState) => {
-  const { analysis, failure } = await dispatch(
-    attemptAnalysis(scan, isForeground),
-  );
+  // A background retry shows progress only once the server has answered.
+  if (isForeground) {
+    dispatch(reportProgress(scan, 'uploading', []));
+  }
+  const { analysis, failure } = await dispatch(attemptAnalysis(scan));
   if (!selectIsSubmittable(getState(), scan)) {
     return;
   }
@@ -108,7 +110,7 @@ const submitScan = (scan, isForeground) => async (dispatch, getState) => {
 
 /** Resolves with `{analysis}` or `{failure}`. Rejects when the scan has to wait. */
 const attemptAnalysis =
-  (scan, isForeground) =>
+  scan =>
   async (dispatch, getState, { clock, files }) => {
     for (const zone of ZONES) {
       if (!(await files.exists(scan.photos[zone].path))) {
@@ -116,7 +118,7 @@ const attemptAnalysis =
       }
     }
     try {
-      return { analysis: await dispatch(requestAnalysis(scan, isForeground)) };
+      return { analysis: await dispatch(requestAnalysis(scan)) };
     } catch (error) {
       const isAttempt =
         error instanceof ApiError &&
