@@ -21,6 +21,17 @@ export function describeZoneChange(zoneChange) {
     : upperFirst(formatMovement(zoneChange));
 }
 
+/** Names the zones without a clear change. Null when the headline already covers every zone. */
+export function describeUnchangedZones(zones) {
+  const unchangedZones = ZONES.filter(
+    zone => zones[zone].direction === 'unclear',
+  );
+  if (unchangedZones.length === 0 || unchangedZones.length === ZONES.length) {
+    return null;
+  }
+  return `No clear change at your ${formatList(unchangedZones)}.`;
+}
+
 function describePeriod([firstScan], today) {
   if (!firstScan) {
     return 'Long-term trend';

@@ -47,7 +47,7 @@ function calculateFrameStart([start, end], length) {
 /**
  * Scales and shifts photos so that their heads have one size and position in a
  * frame. The frame shows the largest area that every photo covers, and grows
- * beyond it only to avoid cutting off a head.
+ * beyond it only when a head is larger than that.
  *
  * @param {import('./photoHistory').PhotoEntry[]} entries
  * @returns {?import('./types').BoundingBox[]} Each photo's rectangle, in fractions

@@ -1,9 +1,11 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
+import { describeEvent } from '../content/chart';
 import { ZONE_LABELS } from '../content/labels';
 import { ZONES } from '../domain/zones';
 import { buildDotPaths, layOutChart } from '../utils/chartLayout';
 
-const CHART_SIZE = { width: 700, plotHeight: 150 };
+const CHART_SIZE = { width: 700, plotHeight: 136 };
+const MAX_MARKER_KEY_LENGTH = 8;
 
 /** The values of the chart template: the screen's chart as plain SVG paths. */
 export function buildChartView(chartData) {
@@ -30,12 +32,20 @@ export function buildChartView(chartData) {
     };
   });
 
+  const markerKey = markers
+    .flatMap(({ number, events }) =>
+      events.map(event => ({ number, text: describeEvent(event) })),
+    )
+    .slice(0, MAX_MARKER_KEY_LENGTH);
+
   return {
     width,
     height,
     plot,
     series,
     markers,
+    markerKey,
+    unlistedEventCount: chartData.events.length - markerKey.length,
     scoreLabels,
     hasBand: chartData.hasBand,
     hasExcludedScan: chartData.hasExcludedScan,

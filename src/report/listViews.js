@@ -90,12 +90,10 @@ export function buildListViews(report) {
           : '',
     },
     notes: {
-      rows: notedScans
-        .slice(0, noteCount)
-        .map(({ localDate, note }) => ({
-          date: formatShortDate(localDate),
-          note,
-        })),
+      rows: notedScans.slice(0, noteCount).map(({ localDate, note }) => ({
+        date: formatShortDate(localDate),
+        note,
+      })),
       notice:
         noteCount < notedScans.length
           ? `Showing the latest ${noteCount} of ${notedScans.length} notes`

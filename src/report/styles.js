@@ -38,7 +38,7 @@ footer b { white-space: nowrap; }
 .answer h2 { margin: 0; font-size: 18px; line-height: 24px; }
 .zones { display: flex; gap: 18px; }
 .zone { flex: 1; }
-.photo { display: block; width: 100%; height: 228px; border-radius: 10px; background: ${colors.background}; object-fit: contain; }
+.photo { display: block; width: 100%; height: 214px; border-radius: 10px; background: ${colors.background}; object-fit: contain; }
 .placeholder { display: flex; align-items: center; justify-content: center; color: ${colors.onSurfaceVariant}; }
 figure + figure { margin-top: 8px; }
 figcaption { padding: 4px 2px 0; font-size: 11px; }
@@ -46,10 +46,13 @@ figcaption { padding: 4px 2px 0; font-size: 11px; }
 .legend { display: flex; gap: 14px; }
 .chart { display: block; }
 .chart text { fill: ${colors.onSurfaceVariant}; font-size: 11px; }
-.chart rect { fill: ${colors.surface}; }
+.chart circle { fill: ${colors.outlineVariant}; }
 .chart .score { fill: currentColor; font-weight: 700; }
 .grid { stroke: ${colors.outlineVariant}; }
 .marker { stroke: ${colors.outline}; stroke-dasharray: 3 3; }
+.marker-key { display: grid; grid-template-columns: repeat(3, 1fr); column-gap: 18px; font-size: 11px; line-height: 15px; }
+.marker-key p { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
+.marker-key b { margin-right: 2px; color: ${colors.onSurface}; }
 .band { fill: currentColor; fill-opacity: ${BAND_OPACITY}; }
 .line { fill: none; stroke: currentColor; stroke-width: ${LINE_WIDTH}; stroke-linecap: round; }
 .dots { fill: currentColor; fill-opacity: ${DOT_OPACITY}; }

@@ -42,11 +42,11 @@ const chartSection = `
   <text x="{{plot.left}}" y="{{y}}" dx="-8" dy="4" text-anchor="end">{{score}}</text>
   {{/scoreTicks}}
   {{#dateTicks}}<text x="{{x}}" y="{{plot.bottom}}" dy="18" text-anchor="middle">{{text}}</text>{{/dateTicks}}
-  {{#markers}}<line class="marker" x1="{{x}}" x2="{{x}}" y1="{{top}}" y2="{{plot.bottom}}"/>{{/markers}}
-  {{#markers}}{{#label}}
-  <rect x="{{x}}" y="{{y}}" width="{{width}}" height="{{height}}"/>
-  <text x="{{x}}" y="{{y}}" dy="12">{{text}}</text>
-  {{/label}}{{/markers}}
+  {{#markers}}
+  <path class="marker" d="{{linePath}}"/>
+  <circle cx="{{x}}" cy="{{y}}" r="{{radius}}"/>
+  <text x="{{x}}" y="{{y}}" dy="4" text-anchor="middle">{{number}}</text>
+  {{/markers}}
   {{#series}}
   <g class="{{zone}}">
     <path class="band" d="{{bandPath}}"/>
@@ -56,7 +56,11 @@ const chartSection = `
   </g>
   {{/series}}
   {{#scoreLabels}}<text class="score {{zone}}" x="{{x}}" y="{{y}}" dy="4">{{score}}</text>{{/scoreLabels}}
-</svg>`;
+</svg>
+<div class="marker-key">
+  {{#markerKey}}<p><b>{{number}}</b> {{text}}</p>{{/markerKey}}
+  {{#unlistedEventCount}}<p>and {{.}} more, not listed here</p>{{/unlistedEventCount}}
+</div>`;
 
 const treatmentSection = `
 <h2>Treatments <small>{{notice}}</small></h2>

@@ -1,17 +1,14 @@
-import { groups, sort } from 'd3-array';
+import { sort } from 'd3-array';
 import { scaleUtc } from 'd3-scale';
 import clamp from 'lodash/clamp';
-import { describeMarker } from '../content/chart';
 import { fromDayNumber, toDayNumber } from '../domain/dates';
 import { formatDate } from './format';
 
 export const CHART_FONT_SIZE = 12;
+export const MARKER_SIZE = 18;
 
-// SVG text cannot be measured before it is drawn.
-const ESTIMATED_CHARACTER_WIDTH = 6.3;
 const LABEL_HEIGHT = 16;
 const LABEL_GAP = 8;
-const MAX_MARKER_ROW_COUNT = 3;
 const DATE_TICK_STYLES = [
   { maxSpanDays: 80, dateStyle: 'shortDayMonth', tickCount: 6, labelWidth: 52 },
   { maxSpanDays: 400, dateStyle: 'shortMonth', tickCount: 5, labelWidth: 36 },
@@ -58,33 +55,28 @@ export function layOutScoreLabels(latestPoints, scaleX, scaleY) {
 }
 
 /**
- * One marker per date, with labels stacked in rows above the plot. The newest
- * are placed first, and a marker whose label fits no row has a null `label`.
+ * A line per event, below a numbered badge. Events that are too close for a
+ * badge each share one.
  */
-export function layOutMarkers(events, scaleX, chartWidth) {
-  const rowLimits = Array(MAX_MARKER_ROW_COUNT).fill(Infinity);
-  const placements = groups(events, event => event.day)
-    .reverse()
-    .map(([day, dayEvents]) => {
-      const text = describeMarker(dayEvents);
-      const width = text.length * ESTIMATED_CHARACTER_WIDTH;
-      const x = Math.min(scaleX(day) - LABEL_GAP, chartWidth - width);
-      const rowIndex = rowLimits.findIndex(limit => x + width <= limit);
-      if (rowIndex >= 0) {
-        rowLimits[rowIndex] = x - LABEL_GAP;
-      }
-      return { day, rowIndex, label: { text, x, width, height: LABEL_HEIGHT } };
-    });
-  const labelAreaHeight =
-    rowLimits.filter(Number.isFinite).length * LABEL_HEIGHT;
-
-  const markers = placements.map(({ day, rowIndex, label }) => {
-    const top = labelAreaHeight - rowIndex * LABEL_HEIGHT;
-    return {
-      x: scaleX(day),
-      top,
-      label: rowIndex >= 0 ? { ...label, y: top - LABEL_HEIGHT } : null,
-    };
-  });
-  return { markers, labelAreaHeight };
+export function layOutMarkers(events, scaleX, plotBottom) {
+  const markers = [];
+  for (const event of events) {
+    const x = scaleX(event.day);
+    if (markers.length === 0 || x - markers.at(-1).x > MARKER_SIZE) {
+      const radius = MARKER_SIZE / 2;
+      markers.push({
+        number: markers.length + 1,
+        x,
+        y: radius,
+        radius,
+        events: [],
+      });
+    }
+    markers.at(-1).events.push(event);
+  }
+  const buildLine = ({ day }) => `M${scaleX(day)},${MARKER_SIZE}V${plotBottom}`;
+  return markers.map(marker => ({
+    ...marker,
+    linePath: marker.events.map(buildLine).join(''),
+  }));
 }

@@ -5,13 +5,18 @@ import {
   layOutDateTicks,
   layOutMarkers,
   layOutScoreLabels,
+  MARKER_SIZE,
 } from './chartLabels';
 
 const SCORE_STEP = 10;
 const MIN_SCORE_SPAN = 20;
-const DOT_RADIUS = 2.2;
+const DOT_SIZES = [
+  { maxScanCount: 8, dotRadius: 4 },
+  { maxScanCount: 60, dotRadius: 2.2 },
+  { maxScanCount: Infinity, dotRadius: 1.1 },
+];
 const SCORE_TICK_COUNT = 4;
-const PADDING = { top: 10, right: 30, bottom: 26, left: 30 };
+const PADDING = { top: 8, right: 30, bottom: 26, left: 30 };
 
 export const BAND_OPACITY = 0.13;
 export const DOT_OPACITY = 0.55;
@@ -62,8 +67,7 @@ export function layOutChart(chartData, { zones, width, plotHeight }) {
   const left = PADDING.left;
   const right = width - PADDING.right;
   const scaleX = scaleLinear(dayDomain, [left, right]);
-  const { markers, labelAreaHeight } = layOutMarkers(events, scaleX, width);
-  const top = labelAreaHeight + PADDING.top;
+  const top = PADDING.top + (events.length > 0 ? MARKER_SIZE : 0);
   const bottom = top + plotHeight;
   const scoreDomain = calculateScoreDomain(zones.map(zone => series[zone]));
   const scaleY = scaleLinear(scoreDomain, [bottom, top]);
@@ -71,7 +75,9 @@ export function layOutChart(chartData, { zones, width, plotHeight }) {
     zone,
     ...series[zone].points.at(-1),
   }));
-  const areDotsCrowded = scans.length * 2 * DOT_RADIUS > right - left;
+  const { dotRadius } = DOT_SIZES.find(
+    size => scans.length <= size.maxScanCount,
+  );
 
   return {
     width,
@@ -79,10 +85,10 @@ export function layOutChart(chartData, { zones, width, plotHeight }) {
     plot: { left, right, top, bottom },
     scaleX,
     scaleY,
-    dotRadius: areDotsCrowded ? DOT_RADIUS / 2 : DOT_RADIUS,
+    dotRadius,
     scoreTicks: scaleY.ticks(SCORE_TICK_COUNT),
     dateTicks: layOutDateTicks(dayDomain, right - left),
     scoreLabels: layOutScoreLabels(latestPoints, scaleX, scaleY),
-    markers,
+    markers: layOutMarkers(events, scaleX, bottom),
   };
 }

@@ -1,31 +1,23 @@
-import { G, Line, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import ChartText from './ChartText';
 
-/** Dashed lines where a treatment started or stopped, or where the trend restarted. */
-export default function ChartMarkers({ layout: { markers, plot } }) {
+/** Numbered lines where a treatment started or stopped, or where the trend restarted. */
+export default function ChartMarkers({ markers }) {
   const { colors } = useTheme();
-  const labels = markers.flatMap(marker => marker.label ?? []);
 
-  return (
-    <G>
-      {markers.map(({ x, top }) => (
-        <Line
-          key={x}
-          x1={x}
-          x2={x}
-          y1={top}
-          y2={plot.bottom}
-          stroke={colors.outline}
-          strokeDasharray="3 3"
-        />
-      ))}
-      {labels.map(({ text, ...box }) => (
-        <G key={`${box.x},${box.y}`}>
-          <Rect {...box} fill={colors.surface} />
-          <ChartText x={box.x} y={box.y + box.height / 2} text={text} />
-        </G>
-      ))}
+  return markers.map(({ number, x, y, radius, linePath }) => (
+    <G key={number}>
+      <Path d={linePath} stroke={colors.outline} strokeDasharray="3 3" />
+      <Circle cx={x} cy={y} r={radius} fill={colors.outlineVariant} />
+      <ChartText
+        x={x}
+        y={y}
+        text={number}
+        textAnchor="middle"
+        fontWeight="500"
+        color="onSurface"
+      />
     </G>
-  );
+  ));
 }

@@ -1,29 +1,21 @@
 import { least } from 'd3-array';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeChart } from '../../content/chart';
 import { toDayNumber } from '../../domain/dates';
 import { radii, spacing, useTheme } from '../../theme';
-import { layOutChart } from '../../utils/chartLayout';
 import Typography from '../common/Typography';
 import ChartSelection from './ChartSelection';
 import ScorePlot from './ScorePlot';
-
-const PLOT_HEIGHT = 168;
 
 /** Scores against date. A tap selects the nearest scan. */
 export default function ScoreChart({
   chartData,
   zones,
-  width,
+  layout,
   selectedScan,
   onSelectScan,
 }) {
   const { colors } = useTheme();
-  const layout = useMemo(
-    () => layOutChart(chartData, { zones, width, plotHeight: PLOT_HEIGHT }),
-    [chartData, zones, width],
-  );
 
   function handleTap({ nativeEvent }) {
     const day = layout.scaleX.invert(nativeEvent.locationX);

@@ -73,7 +73,9 @@ function ScorePlot({ series, zones, layout }) {
             data={samples}
             y="highScore"
             y0="lowScore"
-            style={{ data: { fill: color, fillOpacity: BAND_OPACITY } }}
+            style={{
+              data: { fill: color, fillOpacity: BAND_OPACITY, stroke: 'none' },
+            }}
           />
         ))}
         {lines.map(({ key, color, samples }) => (
@@ -92,7 +94,7 @@ function ScorePlot({ series, zones, layout }) {
           />
         ))}
       </VictoryChart>
-      <ChartMarkers layout={layout} />
+      <ChartMarkers markers={layout.markers} />
       {zones.map(zone => (
         <ChartDots
           key={zone}

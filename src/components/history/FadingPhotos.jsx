@@ -18,10 +18,7 @@ const MAX_SCREEN_HEIGHT_SHARE = 0.46;
 export default function FadingPhotos({ entries, rectangles }) {
   const screen = useSafeAreaFrame();
   const opacity = useSharedValue(INITIAL_PERCENT / 100);
-  const fadeStyle = useAnimatedStyle(
-    () => ({ opacity: opacity.value }),
-    [opacity],
-  );
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
   const maxWidth = screen.height * MAX_SCREEN_HEIGHT_SHARE * PHOTO_ASPECT_RATIO;
 
   const renderEndLabel = label => (

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { ZONE_LABELS } from '../../content/labels';
-import { useServices } from '../../context/ServicesContext';
-import { toInstant, toLocalDate } from '../../domain/dates';
 import { importedPhotoChanged } from '../../store/slices/importedPhotosSlice';
 import { toastShown } from '../../store/slices/sessionSlice';
 import { deleteImportedPhoto } from '../../store/thunks/deleteImportedPhoto';
 import { formatDate } from '../../utils/format';
 import { logError } from '../../utils/logError';
 import ConfirmDialog from '../common/ConfirmDialog';
+import DateRow from '../common/DateRow';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import Sheet from '../common/Sheet';
@@ -17,15 +16,10 @@ import ZoneControl from './ZoneControl';
 /** Changes an imported photo's date or zone, or deletes it. */
 export default function ImportedPhotoSheet({ photo, onDismiss }) {
   const dispatch = useDispatch();
-  const { clock, DateTimePicker } = useServices();
-  const [isPickingDate, setIsPickingDate] = useState(false);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  function changeDate(date) {
-    setIsPickingDate(false);
-    dispatch(
-      importedPhotoChanged({ id: photo.id, localDate: toLocalDate(date) }),
-    );
+  function changeDate(localDate) {
+    dispatch(importedPhotoChanged({ id: photo.id, localDate }));
   }
 
   function changeZone(zone) {
@@ -66,11 +60,13 @@ export default function ImportedPhotoSheet({ photo, onDismiss }) {
         onChange={changeZone}
       />
       <RowGroup>
-        <ListRow
+        <DateRow
           icon="calendar-edit-outline"
           title="Change date"
           subtitle={formatDate(photo.localDate, 'dayMonthYear')}
-          onPress={() => setIsPickingDate(true)}
+          pickerTitle="Date of the photo"
+          localDate={photo.localDate}
+          onChange={changeDate}
         />
         <ListRow
           icon="trash-can-outline"
@@ -80,16 +76,6 @@ export default function ImportedPhotoSheet({ photo, onDismiss }) {
           onPress={() => setIsConfirmingDeletion(true)}
         />
       </RowGroup>
-      {isPickingDate && (
-        <DateTimePicker
-          mode="date"
-          title="Date of the photo"
-          value={toInstant(photo.localDate, '00:00')}
-          maximumDate={clock.getNow()}
-          onConfirm={changeDate}
-          onDismiss={() => setIsPickingDate(false)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -3,12 +3,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { describeSource } from '../../content/photoHistory';
+import { countDaysBetween } from '../../domain/dates';
 import { PHOTO_ASPECT_RATIO, radii, spacing, useTheme } from '../../theme';
 import { formatDate } from '../../utils/format';
 import Touchable from '../common/Touchable';
 import Typography from '../common/Typography';
 import StoredPhoto from '../photos/StoredPhoto';
 
+const DAYS_PER_YEAR = 365;
 const ITEM_WIDTH = 70;
 const RING_INSET = 4;
 const EDGE_PADDING = spacing.gutter - RING_INSET;
@@ -35,6 +37,13 @@ export default function PhotoStrip({
   const activeIndex = entries.indexOf(activeEntry);
   const visibleCount = Math.ceil(width / ITEM_WIDTH);
   const [initialIndex] = useState(Math.max(activeIndex - visibleCount + 1, 0));
+
+  const spanDays = countDaysBetween(
+    entries[0].localDate,
+    entries.at(-1).localDate,
+  );
+  const dateStyles =
+    spanDays < DAYS_PER_YEAR ? ['shortDayMonth'] : ['shortDayMonth', 'year'];
 
   useEffect(() => {
     listRef.current.scrollToOffset({
@@ -75,7 +84,9 @@ export default function PhotoStrip({
           align="center"
           maxFontSizeMultiplier={1.5}
         >
-          {formatDate(entry.localDate, 'shortDayMonth')}
+          {dateStyles
+            .map(style => formatDate(entry.localDate, style))
+            .join('\n')}
         </Typography>
       </Touchable>
     );

@@ -6,14 +6,19 @@ import { radii, spacing } from '../../theme';
 import StoredPhoto from '../photos/StoredPhoto';
 
 const MIN_HEIGHT = 200;
+// A slight crop lets a photo line up with the gutters on most phones.
+const MIN_VISIBLE_HEIGHT_SHARE = 0.88;
 
-/** The largest size at which the whole photo fits a page. */
+/** The largest size at which the photo fits a page. */
 function fitPhoto(photo, pageSize) {
   const scale = Math.min(
     (pageSize.width - 2 * spacing.gutter) / photo.width,
-    pageSize.height / photo.height,
+    pageSize.height / (photo.height * MIN_VISIBLE_HEIGHT_SHARE),
   );
-  return { width: photo.width * scale, height: photo.height * scale };
+  return {
+    width: photo.width * scale,
+    height: Math.min(photo.height * scale, pageSize.height),
+  };
 }
 
 /** One page per photo. Only the current page and its two neighbours load theirs. */

@@ -48,7 +48,7 @@ export default function ZoomableView({ zoom, style, children }) {
   });
   const pan = usePanGesture({
     // Until the content is zoomed, a drag belongs to the surrounding scroll view or pager.
-    enabled: useDerivedValue(() => scale.value > 1, [scale]),
+    enabled: useDerivedValue(() => scale.value > 1),
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
@@ -67,16 +67,13 @@ export default function ZoomableView({ zoom, style, children }) {
     },
   });
   const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
-  const zoomStyle = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: offsetX.value },
-        { translateY: offsetY.value },
-        { scale: scale.value },
-      ],
-    }),
-    [offsetX, offsetY, scale],
-  );
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offsetX.value },
+      { translateY: offsetY.value },
+      { scale: scale.value },
+    ],
+  }));
 
   return (
     <View onLayout={handleLayout} style={[styles.frame, style]}>

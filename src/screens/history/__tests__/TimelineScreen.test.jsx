@@ -1,0 +1,152 @@
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
+import { createState } from '../../../../test/factories';
+import {
+  createCrownHistory,
+  createImportedPhoto,
+} from '../../../../test/historyFactories';
+import { pressControl } from '../../../../test/pressControl';
+import { renderScreen } from '../../../../test/renderScreen';
+import { selectAllImportedPhotos } from '../../../store/slices/importedPhotosSlice';
+
+const SCANS = createCrownHistory([41, 42, 43, 44, 45]);
+const IMPORTED_PHOTO = createImportedPhoto({ id: 'import' });
+
+const renderTimeline = (params, slices) =>
+  renderScreen('Timeline', {
+    params,
+    state: createState({ hasPlus: true, scans: SCANS, ...slices }),
+  });
+
+test('starts at the latest photo', async () => {
+  await renderTimeline();
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    'Crown on 8 January 2027',
+  );
+});
+
+test('shows the score of the page that was swiped to', async () => {
+  await renderTimeline();
+
+  fireEvent(screen.getByTestId('pager'), 'pageChange', 3);
+
+  expect(
+    screen.getByRole('button', { name: '1 January 2027, Week 4, score 44' }),
+  ).toBeOnTheScreen();
+});
+
+test('moves the pager to a pressed thumbnail', async () => {
+  await renderTimeline();
+
+  await pressControl('checkbox', '18 December 2026, Week 2');
+
+  expect(screen.getByTestId('pager')).toHaveProp('pageIndex', 1);
+});
+
+test('loads photos only on the current page and its neighbours', async () => {
+  await renderTimeline({ scanId: 'scan-3' });
+
+  expect(
+    screen.getAllByLabelText(/^Crown on/, { includeHiddenElements: true }),
+  ).toHaveLength(3);
+});
+
+test('keeps the scan when the zone changes', async () => {
+  await renderTimeline({ scanId: 'scan-3' });
+
+  await pressControl('radio', 'Temples');
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    'Temples on 25 December 2026',
+  );
+});
+
+test('compares the current scan with the baseline', async () => {
+  await renderTimeline({ scanId: 'scan-3' });
+
+  await pressControl('button', 'Compare this photo');
+
+  expect(screen.getByLabelText('Difference: +2, in 2 weeks')).toBeOnTheScreen();
+});
+
+test('offers an import when there are no photos', async () => {
+  const { getRouteName } = await renderTimeline({}, { scans: [] });
+
+  await pressControl('button', 'Import earlier photos');
+
+  expect(getRouteName()).toBe('ImportPhotos');
+});
+
+describe('an imported photo', () => {
+  async function openPhotoOptions() {
+    const app = await renderTimeline(
+      { scanId: 'import' },
+      { importedPhotos: [IMPORTED_PHOTO] },
+    );
+    await app.services.files.writeText(IMPORTED_PHOTO.path, 'photo');
+    await pressControl('button', /^Edit imported photo/);
+    return app;
+  }
+
+  async function deletePhoto() {
+    await pressControl('button', 'Delete photo');
+    await pressControl('button', 'Delete');
+  }
+
+  test('moves to the page of its new date', async () => {
+    await openPhotoOptions();
+
+    await pressControl('button', /^Change date/);
+    fireEvent(
+      screen.getByTestId('date-time-picker'),
+      'confirm',
+      new Date(2026, 11, 20, 23),
+    );
+    await pressControl('button', 'Dismiss');
+
+    expect(screen.getByRole('img')).toHaveAccessibleName(
+      'Crown on 20 December 2026',
+    );
+    expect(screen.getByText('3 of 6')).toBeOnTheScreen();
+  });
+
+  test('can be moved to another zone', async () => {
+    const { store } = await openPhotoOptions();
+
+    await fireEventAsync.press(
+      screen.getAllByRole('radio', { name: 'Temples' }).at(-1),
+    );
+
+    expect(selectAllImportedPhotos(store.getState())).toMatchObject([
+      { zone: 'temples' },
+    ]);
+  });
+
+  test('is deleted with its file', async () => {
+    const { store, services } = await openPhotoOptions();
+
+    await deletePhoto();
+
+    expect(selectAllImportedPhotos(store.getState())).toEqual([]);
+    expect(await services.files.exists(IMPORTED_PHOTO.path)).toBe(false);
+  });
+
+  test('stays, with a message, when its file cannot be deleted', async () => {
+    const { store, services } = await openPhotoOptions();
+    jest
+      .spyOn(services.files, 'remove')
+      .mockRejectedValue(new Error('Read-only storage'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    await deletePhoto();
+
+    expect(
+      await screen.findByText('The photo could not be deleted. Try again.'),
+    ).toBeOnTheScreen();
+    expect(selectAllImportedPhotos(store.getState())).toEqual([IMPORTED_PHOTO]);
+  });
+});
