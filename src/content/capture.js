@@ -24,7 +24,8 @@ export const PHOTO_TIPS = [
 export const POSE_INSTRUCTIONS = {
   hairline: {
     hint: 'Chin down, hair pushed back',
-    detail: 'Face the camera and fill the outline with your head.',
+    detail:
+      'Face the camera, and move the phone until your head fills the outline.',
   },
   crown: {
     hint: 'Hold the phone above your head',

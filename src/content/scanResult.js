@@ -7,8 +7,10 @@ import { ZONES } from '../domain/zones';
 import { formatList } from '../utils/format';
 import { TREND_LABELS } from './labels';
 
-export const RESULT_DISCLAIMER =
-  'Scores are estimates from photos, for your information. Whorl is not a medical device.';
+const CHANGE_PHRASES = {
+  improving: { usual: 'A small rise', unusual: 'More coverage' },
+  losing: { usual: 'A small dip', unusual: 'Less coverage' },
+};
 
 const FIXED_SUMMARIES = {
   baseline:
@@ -17,7 +19,8 @@ const FIXED_SUMMARIES = {
     'Whorl’s scoring was updated after your previous scan, so the two can’t be compared. Changes are measured from this scan on.',
 };
 
-export function buildHeadline(scan) {
+/** A change within `usualVariation` is worded as a movement of the score, not of the hair. */
+export function buildHeadline(scan, usualVariation) {
   if (scan.isBaseline) {
     return 'Your baseline is set';
   }
@@ -29,13 +32,16 @@ export function buildHeadline(scan) {
   if (improvingZones.length > 0 && losingZones.length > 0) {
     return 'A mixed picture this time';
   }
-  if (improvingZones.length > 0) {
-    return `More cover ${describeLocation(improvingZones)}`;
+  const changedZones = [...improvingZones, ...losingZones];
+  if (changedZones.length === 0) {
+    return 'Much the same as last time';
   }
-  if (losingZones.length > 0) {
-    return `Less cover ${describeLocation(losingZones)}`;
-  }
-  return 'Much the same as last time';
+  const { usual, unusual } =
+    CHANGE_PHRASES[scan.results[changedZones[0]].trend];
+  const isUsual =
+    listZonesWithinVariation(scan, usualVariation).length ===
+    changedZones.length;
+  return `${isUsual ? usual : unusual} ${describeLocation(changedZones)}`;
 }
 
 export function buildSummary(scan) {

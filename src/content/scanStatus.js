@@ -91,7 +91,7 @@ export function describeRecoveryLimit(scan, actions) {
   }
   return scan.attempts < MAX_ATTEMPTS
     ? `Attempt ${scan.attempts} of ${MAX_ATTEMPTS}`
-    : `Tried ${scan.attempts} times. The photos stay until you delete the scan.`;
+    : `Tried ${scan.attempts} times. Nothing is deleted until you say so.`;
 }
 
 function describeFailure({ reason, zone, rejectionReason }) {

@@ -3,7 +3,7 @@ import { contours } from 'd3-contour';
 const MIN_ZONE_WEIGHT = 50;
 
 /** Percentages of visible scalp. Each contour lies inside the one before it. */
-export const SCALP_THRESHOLDS = [15, 25, 35, 45, 55, 65, 75, 85];
+export const SCALP_THRESHOLDS = [25, 35, 45, 55, 65, 75, 85];
 
 /**
  * Traces a coverage map into closed rings of `[x, y]` points, in fractions of

@@ -31,6 +31,7 @@ export function useShutter({ isEnabled, timerSeconds, onCapture }) {
     }
     if (remainingSeconds > 0) {
       cancelCountdown();
+      speech.speak('Timer stopped');
     } else if (timerSeconds > 0) {
       startCountdown(timerSeconds);
     } else {

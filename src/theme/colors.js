@@ -8,7 +8,8 @@ const fixedColors = {
   photoScrim: 'rgba(14, 21, 19, 0.78)',
   photoMask: 'rgba(14, 21, 19, 0.45)',
   onPhoto: '#FFFFFF',
-  visibleScalp: '#FFC933',
+  // A hue that neither hair nor skin has.
+  visibleScalp: '#2FD0E8',
   backdrop: 'rgba(6, 12, 10, 0.6)',
   transparent: 'transparent',
 };

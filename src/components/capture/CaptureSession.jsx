@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useServices } from '../../context/ServicesContext';
 import { ZONES } from '../../domain/zones';
 import { useDraftPhoto } from '../../hooks/useDraftPhoto';
+import { useWakeLock } from '../../hooks/useWakeLock';
 import { selectScanById } from '../../store/slices/scansSlice';
 import IconButton from '../common/IconButton';
 import Screen from '../common/Screen';
@@ -17,7 +17,6 @@ import ZoneCamera from './ZoneCamera';
 /** Steps through the zones that `scanId` still needs, then opens Analysing. */
 export default function CaptureSession({ scanId, retakeZone, lenses }) {
   const navigation = useNavigation();
-  const { wakeLock } = useServices();
   const scan = useSelector(state => selectScanById(state, scanId));
   const draftPhoto = useDraftPhoto(scanId);
   const [areTipsOpen, setAreTipsOpen] = useState(false);
@@ -35,10 +34,7 @@ export default function CaptureSession({ scanId, retakeZone, lenses }) {
     setExitAction(isSaving ? null : data.action),
   );
 
-  useEffect(() => {
-    wakeLock.acquire();
-    return () => wakeLock.release();
-  }, [wakeLock]);
+  useWakeLock();
 
   useEffect(() => {
     if (status !== 'finished') {

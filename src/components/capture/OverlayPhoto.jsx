@@ -5,10 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 /** An earlier photo of `zone` over the camera. `opacity` is a shared value. */
 export default function OverlayPhoto({ photo, zone, opacity }) {
   const { files } = useServices();
-  const opacityStyle = useAnimatedStyle(
-    () => ({ opacity: opacity.value }),
-    [opacity],
-  );
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
 
   return (
     <Animated.View

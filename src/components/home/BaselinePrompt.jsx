@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useStartScan } from '../../hooks/useStartScan';
+import { selectAccess } from '../../store/selectors/access';
 import { spacing } from '../../theme';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -9,12 +11,13 @@ import ExamplePhotos from '../scan/ExamplePhotos';
 /** The hero card until the first scan has scores. */
 export default function BaselinePrompt() {
   const startScan = useStartScan();
+  const { hasPlus } = useSelector(selectAccess);
 
   return (
     <Card variant="hero" style={styles.card}>
       <View style={styles.text}>
         <Typography variant="eyebrow" color="heroAccent">
-          Your first scan is free
+          {hasPlus ? 'Start here' : 'Your first scan is free'}
         </Typography>
         <Typography role="heading" variant="heading" color="onHero">
           Take your baseline scan

@@ -70,6 +70,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
   },
   scoreRow: {
+    flexGrow: 1,
+    alignContent: 'flex-start',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

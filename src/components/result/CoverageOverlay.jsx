@@ -6,7 +6,7 @@ import { traceCoverageContours } from '../../domain/coverageContours';
 import { useTheme } from '../../theme';
 
 // The contours are nested, so their opacities accumulate where most scalp shows.
-export const CONTOUR_OPACITY = 0.13;
+export const CONTOUR_OPACITY = 0.11;
 
 function buildPaths(coverageMap, { width, height }) {
   const drawRing = line(

@@ -1,21 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { RESULT_DISCLAIMER } from '../../content/scanResult';
+import { buildVariationNote } from '../../content/scanResult';
 import { ZONES } from '../../domain/zones';
 import { usePaidNavigation } from '../../hooks/usePaidNavigation';
 import { selectBaselineScan } from '../../store/selectors/scans';
+import { selectUsualVariation } from '../../store/selectors/trend';
+import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
-import Typography from '../common/Typography';
 import SummaryCard from './SummaryCard';
 import ZoneResultCard from './ZoneResultCard';
 
-/** The summary, zone results, links and disclaimer of a scored scan. */
+/** The summary, zone results and links of a scored scan. */
 export default function ResultDetails({ scan, onOpenOptions }) {
   const navigation = useNavigation();
   const navigateToPaid = usePaidNavigation();
   const baselineScan = useSelector(selectBaselineScan);
+  const usualVariation = useSelector(selectUsualVariation);
+  const variationNote = buildVariationNote(scan, usualVariation);
   const mappedZone = ZONES.find(zone => scan.results[zone].coverageMapPath);
   const openPhoto = params =>
     navigation.navigate('PhotoViewer', { scanId: scan.id, ...params });
@@ -31,9 +34,8 @@ export default function ResultDetails({ scan, onOpenOptions }) {
           onPhotoPress={() => openPhoto({ zone })}
         />
       ))}
-      {scan.isBaseline ? (
-        <Button label="Done" onPress={() => navigation.goBack()} />
-      ) : (
+      {variationNote && <Banner message={variationNote} />}
+      {!scan.isBaseline && (
         <Button
           icon="compare"
           label="Compare with baseline"
@@ -65,9 +67,9 @@ export default function ResultDetails({ scan, onOpenOptions }) {
           onPress={() => navigation.navigate('TextPage', { page: 'scores' })}
         />
       </RowGroup>
-      <Typography variant="caption" color="onSurfaceVariant" align="center">
-        {RESULT_DISCLAIMER}
-      </Typography>
+      {scan.isBaseline && (
+        <Button label="Done" onPress={() => navigation.goBack()} />
+      )}
     </>
   );
 }

@@ -1,36 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  buildHeadline,
-  buildSummary,
-  buildVariationNote,
-} from '../../content/scanResult';
+import { buildHeadline, buildSummary } from '../../content/scanResult';
 import { selectUsualVariation } from '../../store/selectors/trend';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
 import Tag from '../common/Tag';
 import Typography from '../common/Typography';
 
-/** What changed in a scan, and how much weight the change deserves. */
+/** What changed in a scan, and the trend options that are set on it. */
 export default function SummaryCard({ scan }) {
-  const variationNote = buildVariationNote(
-    scan,
-    useSelector(selectUsualVariation),
-  );
+  const usualVariation = useSelector(selectUsualVariation);
 
   return (
     <Card variant="tinted" style={styles.card}>
       <Typography role="heading" variant="subheading">
-        {buildHeadline(scan)}
+        {buildHeadline(scan, usualVariation)}
       </Typography>
       <Typography variant="secondary" color="onSurfaceVariant">
         {buildSummary(scan)}
       </Typography>
-      {variationNote && (
-        <Typography variant="secondaryStrong" color="primary">
-          {variationNote}
-        </Typography>
-      )}
       {(scan.isExcluded || scan.startsHairstyle) && (
         <View style={styles.tags}>
           {scan.isExcluded && (

@@ -31,12 +31,12 @@ export default function RecoveryActions({
   return (
     <>
       {isPending && <Button label="Done" onPress={() => navigation.goBack()} />}
-      {actions.includes('retry') && (
+      {actions.includes('retry') && (isOnline || !isPending) && (
         <Button
           variant={isPending ? 'text' : 'primary'}
           icon="refresh"
           label={getRetryLabel(waitSeconds)}
-          disabled={waitSeconds > 0 || (isPending && !isOnline)}
+          disabled={waitSeconds > 0}
           onPress={() => dispatch(retryScan(scan.id))}
         />
       )}

@@ -16,10 +16,7 @@ const SWEEP_DURATION_MS = 1400;
 export default function ScanLine() {
   const { colors } = useTheme();
   const topPercent = useSharedValue(START_PERCENT);
-  const position = useAnimatedStyle(
-    () => ({ top: `${topPercent.value}%` }),
-    [topPercent],
-  );
+  const position = useAnimatedStyle(() => ({ top: `${topPercent.value}%` }));
   const fill = { backgroundColor: colors.onPhoto };
 
   useEffect(() => {

@@ -1,0 +1,19 @@
+import { createState } from '../../test/factories';
+import { expect, test } from '../support/fixtures';
+import { captureZones, getHeading, openLatestResult, pressButtons, readScores } from '../support/scanSteps';
+
+test.use({ serverKind: 'real' });
+
+test('a baseline scored by the real server and worker survives a restart', async ({ page, phone }) => {
+  await phone.openApp({ state: createState() });
+  await pressButtons(page, 'Start scan', 'Open camera');
+  await captureZones(page);
+  const scores = await readScores(page);
+  await pressButtons(page, 'Done');
+
+  await phone.restartApp();
+  await openLatestResult(page);
+
+  expect(await readScores(page)).toEqual(scores);
+  await expect(getHeading(page, 'Your baseline is set')).toBeVisible();
+});
