@@ -39,10 +39,16 @@ class DirectoryStorage:
             yield from self._list_path(self._root / prefix)
 
     def delete_objects(self, keys: Iterable[str]) -> None:
+        changed_directories: set[Path] = set()
         with _translate_errors():
             for key in keys:
                 (self._root / key).unlink(missing_ok=True)
                 self._remove_empty_parents(key)
+                changed_directories.update(Path(key).parents)
+            # Without the flush, a power failure could bring an erased file back.
+            for directory in changed_directories:
+                with suppress(FileNotFoundError):
+                    _flush_to_disk(self._root / directory)
 
     def check_access(self) -> None:
         with _translate_errors():

@@ -1,16 +1,16 @@
 """Photo upload."""
 
 from anyio import to_thread
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter, Request
 from starlette.datastructures import UploadFile
 
 from whorl.analysis.types import Zone
-from whorl.api.dependencies import Context, DeviceHash, ScanId, enforce_rate_limits
+from whorl.api.dependencies import ApiContext, Context, DeviceHash, ScanId, enforce_rate_limits
 from whorl.api.error_handlers import describe_error_responses
 from whorl.errors import ErrorCode, ServiceError
 from whorl.images import normalise_photo
 from whorl.schemas import PhotoUploadResponse
-from whorl.services.devices import bind_device
+from whorl.services.devices import BoundDevice, bind_device
 from whorl.services.photos import store_photo
 
 MAX_PHOTO_BODY_BYTES = 10 * 1024 * 1024
@@ -30,7 +30,7 @@ REQUEST_BODY = {
     },
 }
 
-router = APIRouter(dependencies=[Depends(enforce_rate_limits)])
+router = APIRouter()
 
 
 @router.post(
@@ -43,12 +43,17 @@ async def upload_photo(
     request: Request, context: Context, device_hash: DeviceHash, scan_id: ScanId, zone: Zone
 ) -> PhotoUploadResponse:
     """Store a JPEG of at most 10 MB and 50 megapixels, replacing the zone's previous photo."""
-    resources = context.resources
-    device = await to_thread.run_sync(bind_device, resources.engine, device_hash)
+    device = await to_thread.run_sync(_admit_upload, request, context, device_hash)
     original = await _read_photo(request)
     photo = await to_thread.run_sync(normalise_photo, original, limiter=context.decoding_limiter)
-    handle = await to_thread.run_sync(store_photo, resources, device, scan_id, zone, photo)
+    handle = await to_thread.run_sync(store_photo, context.resources, device, scan_id, zone, photo)
     return PhotoUploadResponse(remote_handle=handle)
+
+
+def _admit_upload(request: Request, context: ApiContext, device_hash: str) -> BoundDevice:
+    """One call, so that on a busy server a later erase cannot get a thread between the steps."""
+    enforce_rate_limits(request, context, device_hash)
+    return bind_device(context.resources.engine, device_hash)
 
 
 async def _read_photo(request: Request) -> bytes:
