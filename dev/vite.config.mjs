@@ -2,6 +2,7 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { createApiProxy } from './vite/createApiProxy.mjs';
 import { createPdfPlugin } from './vite/createPdfPlugin.mjs';
+import { createWorkletsPlugin } from './vite/createWorkletsPlugin.mjs';
 
 const {
   WHORL_PREVIEW_PORT = 5173,
@@ -25,7 +26,7 @@ const moduleTypes = { '.js': 'jsx' };
 
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: [react(), createPdfPlugin()],
+  plugins: [createWorkletsPlugin(), react(), createPdfPlugin()],
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   define: {
     global: 'globalThis',
@@ -35,6 +36,8 @@ export default defineConfig({
   build: {
     outDir: '../out/preview',
     emptyOutDir: true,
+    // React Navigation warns about the lower-case component names that minifying produces.
+    minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: { moduleTypes },
@@ -47,5 +50,6 @@ export default defineConfig({
       ...createApiProxy('standIn', WHORL_PREVIEW_STAND_IN_URL),
     },
   },
+  preview: { port: Number(WHORL_PREVIEW_PORT) },
   clearScreen: false,
 });

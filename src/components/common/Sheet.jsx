@@ -28,10 +28,9 @@ export default function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(SLIDE_DISTANCE);
-  const position = useAnimatedStyle(
-    () => ({ transform: [{ translateY: offset.value }] }),
-    [offset],
-  );
+  const position = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.value }],
+  }));
 
   useEffect(() => {
     offset.value = withTiming(0, SLIDE_TIMING);

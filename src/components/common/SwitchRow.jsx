@@ -14,14 +14,11 @@ export default function SwitchRow({ value, onValueChange, ...rowProps }) {
   const { colors } = useTheme();
   const trackColor = value ? colors.primary : colors.outlineVariant;
   const thumbColor = value ? colors.onPrimary : colors.outline;
-  const thumbPosition = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) },
-      ],
-    }),
-    [value],
-  );
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) },
+    ],
+  }));
 
   return (
     <ListRow

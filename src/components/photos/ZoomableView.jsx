@@ -34,6 +34,7 @@ export default function ZoomableView({ zoom, style, children }) {
   }
 
   const pinch = usePinchGesture({
+testID: 'zoom-pinch',
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const nextScale = clamp(scale.value * scaleChange, 1, MAX_SCALE);
@@ -47,6 +48,7 @@ export default function ZoomableView({ zoom, style, children }) {
     },
   });
   const pan = usePanGesture({
+testID: 'zoom-pan',
     // Until the content is zoomed, a drag belongs to the surrounding scroll view or pager.
     enabled: useDerivedValue(() => scale.value > 1),
     averageTouches: true,
@@ -79,7 +81,7 @@ export default function ZoomableView({ zoom, style, children }) {
     <View onLayout={handleLayout} style={[styles.frame, style]}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill}>
-          <Animated.View style={[styles.fill, zoomStyle]}>
+          <Animated.View testID="zoomed-content" style={[styles.fill, zoomStyle]}>
             {children}
           </Animated.View>
         </View>

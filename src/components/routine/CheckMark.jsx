@@ -28,13 +28,10 @@ export default function CheckMark({ fraction }) {
   const { colors } = useTheme();
   const isDone = fraction === 1;
   const isPartial = fraction > 0 && !isDone;
-  const checkStyle = useAnimatedStyle(
-    () => ({
-      opacity: withTiming(isDone ? 1 : 0, OPACITY_TIMING),
-      transform: [{ scale: withTiming(isDone ? 1 : 0.4, SCALE_TIMING) }],
-    }),
-    [isDone],
-  );
+  const checkStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isDone ? 1 : 0, OPACITY_TIMING),
+    transform: [{ scale: withTiming(isDone ? 1 : 0.4, SCALE_TIMING) }],
+  }));
 
   return (
     <View aria-hidden>
