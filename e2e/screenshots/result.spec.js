@@ -33,7 +33,7 @@ const STATES = {
     entitlement: 'expired',
   },
   photo: {
-    text: 'Show what was measured',
+    text: 'Coverage map',
     buttons: ['View crown photo'],
     ...createDemoOptions(),
   },

@@ -23,16 +23,15 @@ export const PHOTO_TIPS = [
 
 export const POSE_INSTRUCTIONS = {
   hairline: {
-    hint: 'Chin down, hair pushed back',
-    detail:
-      'Face the camera, and move the phone until your head fills the outline.',
+    hint: 'Chin down, hair back',
+    detail: 'Face the camera and push your hair back off your forehead.',
   },
   crown: {
-    hint: 'Hold the phone above your head',
+    hint: 'Hold the phone overhead',
     detail: 'Can’t see the screen? Set the timer and listen for the count.',
   },
   temples: {
-    hint: 'Turn your head to one side',
+    hint: 'Turn to one side',
     detail: 'Keep hair off your temple, and use this side every time.',
   },
 };

@@ -24,9 +24,7 @@ export default function Viewfinder({
   children,
 }) {
   const { colors } = useTheme();
-  const reviewHint = overlay
-    ? 'Does it line up?'
-    : 'Is it sharp and inside the outline?';
+  const reviewHint = overlay ? 'Does it line up?' : 'Is it sharp and centred?';
 
   return (
     <Pressable

@@ -8,7 +8,8 @@ import WhorlMark from '../common/WhorlMark';
 import StoredPhoto from '../photos/StoredPhoto';
 
 const PICTURE_WIDTH = 76;
-const MIN_TEXT_WIDTH = 140;
+// Larger text needs the card's whole width.
+const MAX_FONT_SCALE_WITH_PICTURE = 1.3;
 
 function describeScan(scan, hasPlus) {
   if (!scan.isBaseline) {
@@ -30,10 +31,15 @@ export default function LatestScanSummary({ scan, hasPlus }) {
   const today = useSelector(selectToday);
   const { fontScale } = useWindowDimensions();
   const { headline, sentence } = describeScan(scan, hasPlus);
+  const picture = scan.isBaseline ? (
+    <StoredPhoto photo={scan.photos.crown} style={styles.photo} />
+  ) : (
+    <WhorlMark size={PICTURE_WIDTH} color="heroAccent" />
+  );
 
   return (
     <View style={styles.row}>
-      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+      <View style={styles.text}>
         <Typography variant="eyebrow" color="heroAccent">
           Scanned{' '}
           {scan.localDate === today
@@ -47,11 +53,7 @@ export default function LatestScanSummary({ scan, hasPlus }) {
           {sentence}
         </Typography>
       </View>
-      {scan.isBaseline ? (
-        <StoredPhoto photo={scan.photos.crown} style={styles.photo} />
-      ) : (
-        <WhorlMark size={PICTURE_WIDTH} color="heroAccent" />
-      )}
+      {fontScale <= MAX_FONT_SCALE_WITH_PICTURE && picture}
     </View>
   );
 }
@@ -59,10 +61,9 @@ export default function LatestScanSummary({ scan, hasPlus }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'flex-start',
     gap: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  text: { flex: 1, gap: spacing.xs },
   photo: { width: PICTURE_WIDTH, aspectRatio: PHOTO_ASPECT_RATIO },
 });

@@ -10,7 +10,7 @@ export default function CoverageControls({
   isShown,
   onChange,
 }) {
-  const scoreText = `Hair covers about ${score}% of this zone`;
+  const scoreText = `About ${score}% covered by hair`;
 
   if (!isAvailable) {
     return (
@@ -22,7 +22,7 @@ export default function CoverageControls({
   return (
     <RowGroup>
       <SwitchRow
-        title="Show what was measured"
+        title="Coverage map"
         subtitle={scoreText}
         value={isShown}
         onValueChange={onChange}

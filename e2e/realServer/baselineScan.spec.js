@@ -1,10 +1,23 @@
 import { createState } from '../../test/factories';
 import { expect, test } from '../support/fixtures';
-import { captureZones, getHeading, openLatestResult, pressButtons, readScores } from '../support/scanSteps';
+import {
+  captureZones,
+  getHeading,
+  openLatestResult,
+  pressButtons,
+  readScores,
+} from '../support/scanSteps';
 
-test.use({ serverKind: 'real' });
+// Animations stay on, so that one test runs the flow as most users see it.
+test.use({
+  serverKind: 'real',
+  contextOptions: { reducedMotion: 'no-preference' },
+});
 
-test('a baseline scored by the real server and worker survives a restart', async ({ page, phone }) => {
+test('a baseline scored by the real server and worker survives a restart', async ({
+  page,
+  phone,
+}) => {
   await phone.openApp({ state: createState() });
   await pressButtons(page, 'Start scan', 'Open camera');
   await captureZones(page);
