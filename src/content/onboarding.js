@@ -17,3 +17,21 @@ export const ACKNOWLEDGEMENTS = [
     linkLabel: 'Read about privacy',
   },
 ];
+
+export const ROUTINE_BENEFITS = [
+  {
+    icon: 'checkbox-marked-circle-outline',
+    title: 'One tap a day',
+    subtitle: 'Tick off what you have done',
+  },
+  {
+    icon: 'fire',
+    title: 'Build a streak',
+    subtitle: 'Days with nothing due never break it',
+  },
+  {
+    icon: 'calendar-month-outline',
+    title: 'Keep a record',
+    subtitle: 'See your routine beside your scans',
+  },
+];

@@ -50,7 +50,7 @@ function describeSchedule({ weekdays, dosesPerDay }) {
   if (weekdays.length === DAYS_PER_WEEK) {
     return frequency;
   }
-  return `${describeWeekdays(weekdays)}, ${frequency.toLowerCase()}`;
+  return joinDetails([describeWeekdays(weekdays), frequency]);
 }
 
 /** `1 ml · Twice a day`. */

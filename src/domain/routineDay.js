@@ -43,6 +43,18 @@ export function findCheckIn(treatment, checkIns, localDate) {
   return listCheckIns({ treatments: [treatment], checkIns }, localDate)[0];
 }
 
+/** Either argument may be undefined. */
+export function isSameCheckIn(first, second) {
+  if (!first || !second) {
+    return first === second;
+  }
+  return (
+    first.treatment === second.treatment &&
+    first.localDate === second.localDate &&
+    first.takenDoseIndexes.join() === second.takenDoseIndexes.join()
+  );
+}
+
 /** @returns {'nothingDue' | 'incomplete' | 'complete'} */
 export function getDayStatus(routine, localDate) {
   const checkIns = listCheckIns(routine, localDate);

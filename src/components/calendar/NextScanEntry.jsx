@@ -12,7 +12,7 @@ export default function NextScanEntry({ isDue }) {
         icon="camera-outline"
         title={isDue ? 'Your scan is due' : 'Your next scan'}
         subtitle="Three photos, about a minute"
-        onPress={isDue ? () => startScan() : undefined}
+        onPress={isDue ? startScan : undefined}
       />
     </RowGroup>
   );

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { ZONE_LABELS } from '../../content/labels';
 import { ZONES } from '../../domain/zones';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
-import ScanPhotos, { describeZone } from './ScanPhotos';
+import ScanPhotos from './ScanPhotos';
 
 const UNFINISHED_ROWS = {
   capturing: {
     icon: 'camera-outline',
     title: 'Unfinished scan',
-    subtitle: 'Some photos are still to take',
+    subtitle: 'Not every photo is taken yet',
   },
   pending: {
     icon: 'cloud-upload-outline',
@@ -45,7 +46,7 @@ export default function ScanEntry({ scan }) {
   const rowProps = getRowProps(scan);
   const routeName = scan.status === 'complete' ? 'Result' : 'Analysing';
   const details = scan.results
-    ? ZONES.map(zone => describeZone(scan, zone))
+    ? ZONES.map(zone => `${ZONE_LABELS[zone]} ${scan.results[zone].score}`)
     : [rowProps.subtitle];
 
   return (
@@ -54,7 +55,6 @@ export default function ScanEntry({ scan }) {
       onPress={() => navigation.navigate(routeName, { scanId: scan.id })}
       style={styles.card}
     >
-      <ScanPhotos scan={scan} />
       <ListRow
         {...rowProps}
         trailing={
@@ -62,11 +62,12 @@ export default function ScanEntry({ scan }) {
         }
         style={styles.row}
       />
+      <ScanPhotos scan={scan} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm, paddingBottom: 0 },
-  row: { minHeight: 0, paddingHorizontal: spacing.sm },
+  card: { paddingTop: 2, paddingBottom: 10 },
+  row: { minHeight: 0 },
 });

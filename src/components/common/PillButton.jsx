@@ -43,7 +43,11 @@ export default function PillButton({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+  touchTarget: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: spacing.xs,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

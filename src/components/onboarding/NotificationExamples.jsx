@@ -5,10 +5,15 @@ import { selectSettings } from '../../store/slices/settingsSlice';
 import { spacing } from '../../theme';
 import { formatTime, formatWeekday } from '../../utils/format';
 import Card from '../common/Card';
+import Icon from '../common/Icon';
 import Typography from '../common/Typography';
 import WhorlMark from '../common/WhorlMark';
 
-/** The two reminders as they will appear, at the times that the user chose. */
+const PATTERN_SIZE = 1400;
+// Puts the centre of the whorl at a corner of the card.
+const PATTERN_OFFSET = PATTERN_SIZE / 2;
+
+/** A lock screen with the two reminders, at the times that the user chose. */
 export default function NotificationExamples() {
   const { scanWeekday, scanReminderTime, dailyReminderTime } =
     useSelector(selectSettings);
@@ -20,11 +25,17 @@ export default function NotificationExamples() {
   return (
     <Card variant="hero" style={styles.backdrop}>
       <WhorlMark
-        size={700}
+        size={PATTERN_SIZE}
         color="heroPattern"
-        strokeWidth={2.6}
+        strokeWidth={1.4}
         style={styles.pattern}
       />
+      <View aria-hidden style={styles.clock}>
+        <Icon name="lock-outline" color="onHeroVariant" />
+        <Typography variant="display" color="onHero">
+          {formatTime(dailyReminderTime)}
+        </Typography>
+      </View>
       {Object.entries(REMINDER_TEXT).map(([kind, { title, body }]) => (
         <Card key={kind}>
           <View style={styles.source}>
@@ -54,7 +65,12 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     overflow: 'hidden',
   },
-  pattern: { position: 'absolute', alignSelf: 'center' },
+  pattern: {
+    position: 'absolute',
+    right: -PATTERN_OFFSET,
+    bottom: -PATTERN_OFFSET,
+  },
+  clock: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.md },
   source: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,12 +21,6 @@ export default function WelcomeHero() {
 
   return (
     <View style={[styles.hero, { backgroundColor: colors.hero, paddingTop }]}>
-      <WhorlMark
-        size={900}
-        color="heroPattern"
-        strokeWidth={2.2}
-        style={styles.pattern}
-      />
       <View style={styles.logo}>
         <WhorlMark size={38} color="heroAccent" />
         <Typography variant="title" color="onHero" maxFontSizeMultiplier={1}>
@@ -39,6 +33,12 @@ export default function WelcomeHero() {
         aria-label="Example photos of a hairline, a crown and a temple"
         style={styles.photos}
       >
+        <WhorlMark
+          size={760}
+          color="heroPattern"
+          strokeWidth={2.6}
+          style={styles.pattern}
+        />
         <View style={[frame, styles.leftFrame]}>
           <Image source={EXAMPLE_PHOTOS.hairline} style={styles.image} />
         </View>
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: spacing.xxl,
     borderBottomRightRadius: spacing.xxl,
   },
-  pattern: { position: 'absolute', alignSelf: 'center' },
+  pattern: { position: 'absolute' },
   logo: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     flexGrow: 4,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 130,
+    minHeight: 116,
     maxHeight: 260,
   },
   frame: {
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   },
   leftFrame: {
     transform: [
-      { translateX: '-70%' },
+      { translateX: '-62%' },
       { translateY: '6%' },
       { rotate: '-8deg' },
       { scale: 0.82 },
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   },
   rightFrame: {
     transform: [
-      { translateX: '70%' },
+      { translateX: '62%' },
       { translateY: '6%' },
       { rotate: '8deg' },
       { scale: 0.82 },

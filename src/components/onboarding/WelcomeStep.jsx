@@ -1,7 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import Button from '../common/Button';
 import ListRow from '../common/ListRow';
 import Typography from '../common/Typography';
@@ -12,11 +13,18 @@ export default function WelcomeStep({ indicator, onNext }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        contentContainerStyle={styles.content}
+      >
         <WelcomeHero />
         <View style={styles.text}>
           <Typography role="heading" variant="display" color="primary">
@@ -29,6 +37,14 @@ export default function WelcomeStep({ indicator, onNext }) {
           <ListRow icon="incognito" title="No account, name or e-mail" />
         </View>
       </ScrollView>
+      {isScrolled && (
+        <View
+          style={[
+            styles.statusBarBackground,
+            { height: insets.top, backgroundColor: colors.hero },
+          ]}
+        />
+      )}
       <View style={styles.footer}>
         {indicator}
         <Button label="Get started" onPress={onNext} />
@@ -44,8 +60,13 @@ export default function WelcomeStep({ indicator, onNext }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  statusBarBackground: { position: 'absolute', width: '100%' },
   content: { flexGrow: 1 },
-  text: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xl },
+  text: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+  },
   message: { marginTop: spacing.md },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
 });

@@ -1,6 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { advanceDoses } from '../../domain/routineDay';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  advanceDoses,
+  findCheckIn,
+  isSameCheckIn,
+} from '../../domain/routineDay';
+import { selectCheckIns } from '../../store/slices/checkInsSlice';
 import { recordDoses } from '../../store/thunks/routine';
 import { spacing, useTheme } from '../../theme';
 import { formatDate } from '../../utils/format';
@@ -10,10 +15,15 @@ import CheckMark, { CHECK_MARK_SIZE } from './CheckMark';
 
 const DASH_HEIGHT = 2;
 
-/** One date of a treatment's 7-day row. Without `checkIn`, nothing is due and it shows a dash. */
-export default function CheckInCell({ localDate, isToday, checkIn }) {
+/** One date of a treatment's 7-day row: a checkbox, or a dash when it is not due. */
+export default function CheckInCell({ treatment, localDate, isToday }) {
   const dispatch = useDispatch();
   const { colors } = useTheme();
+  // With this equality function, a check-in re-renders only its own cell.
+  const checkIn = useSelector(
+    state => findCheckIn(treatment, selectCheckIns(state), localDate),
+    isSameCheckIn,
+  );
   const dayLabel = (
     <Typography
       variant={isToday ? 'captionStrong' : 'caption'}
@@ -36,7 +46,7 @@ export default function CheckInCell({ localDate, isToday, checkIn }) {
     );
   }
 
-  const { treatment, doseCount, takenDoseIndexes, isDone } = checkIn;
+  const { doseCount, takenDoseIndexes, isDone } = checkIn;
   const takenCount = takenDoseIndexes.length;
   const dateText = isToday ? 'today' : formatDate(localDate, 'weekdayDayMonth');
   const doseText = doseCount > 1 ? `, ${takenCount} of ${doseCount} done` : '';

@@ -12,7 +12,7 @@ export default function StartDateField({ value, onChange }) {
   return (
     <LabelledField
       label={LABEL}
-      hint="Marked on your progress chart. Days before you added it never count as missed."
+      hint="Days before you add it never count as missed."
     >
       <RowGroup>
         <DateRow

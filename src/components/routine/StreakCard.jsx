@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { describeStreakProgress } from '../../content/routine';
 import {
@@ -12,46 +12,49 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Typography from '../common/Typography';
 
+const MIN_WIDTH_FOR_COLUMNS = 360;
+
 /** The current streak and the share of recent doses that were taken. */
 export default function StreakCard() {
   const streak = useSelector(selectStreak);
   const doseCounts = useSelector(selectTodayDoseCounts);
   const { percent } = useSelector(selectRecentAdherence);
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= MIN_WIDTH_FOR_COLUMNS;
   const hasAdherence = percent !== null;
+  const adherenceText = `${percent}% done in the last ${ADHERENCE_DAY_COUNT} days`;
 
   return (
     <Card variant="hero" style={styles.card}>
       <Icon name="fire" size={44} color="heroAccent" />
-      <View style={styles.figures}>
-        <View aria-live="polite" style={styles.streak}>
-          <Typography variant="heading" color="onHero">
-            {streak > 0 ? `${streak}-day streak` : 'Start a streak'}
+      <View aria-live="polite" style={styles.streak}>
+        <Typography variant="heading" color="onHero">
+          {streak > 0 ? `${streak}-day streak` : 'Start a streak'}
+        </Typography>
+        <Typography variant="secondary" color="onHeroVariant">
+          {describeStreakProgress(streak, doseCounts)}
+        </Typography>
+        {hasAdherence && !hasColumns && (
+          <Typography variant="secondaryStrong" color="heroAccent">
+            {adherenceText}
           </Typography>
-          <Typography variant="secondary" color="onHeroVariant">
-            {describeStreakProgress(streak, doseCounts)}
-          </Typography>
-        </View>
-        {hasAdherence && (
-          <View
-            accessible
-            role="group"
-            aria-label={`${percent}% done in the last ${ADHERENCE_DAY_COUNT} days`}
-          >
-            <Typography variant="heading" color="onHero" align="right">
-              {percent}%
-            </Typography>
-            <Typography variant="secondary" color="onHeroVariant" align="right">
-              {ADHERENCE_DAY_COUNT} days
-            </Typography>
-          </View>
         )}
       </View>
+      {hasAdherence && hasColumns && (
+        <View accessible role="group" aria-label={adherenceText}>
+          <Typography variant="heading" color="onHero" align="right">
+            {percent}%
+          </Typography>
+          <Typography variant="secondary" color="onHeroVariant" align="right">
+            {ADHERENCE_DAY_COUNT} days
+          </Typography>
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  figures: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  card: { flexDirection: 'row', gap: spacing.sm },
   streak: { flex: 1 },
 });

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { addDays, DAYS_PER_WEEK, listDates } from '../../domain/dates';
-import { findCheckIn } from '../../domain/routineDay';
-import { selectCheckIns } from '../../store/slices/checkInsSlice';
 import { selectToday } from '../../store/slices/sessionSlice';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
@@ -12,7 +10,6 @@ import TreatmentRow from './TreatmentRow';
 /** A treatment with its check-ins of the last seven days. */
 export default function TreatmentCard({ treatment }) {
   const today = useSelector(selectToday);
-  const checkIns = useSelector(selectCheckIns);
   const dates = listDates(addDays(today, 1 - DAYS_PER_WEEK), today);
 
   return (
@@ -22,9 +19,9 @@ export default function TreatmentCard({ treatment }) {
         {dates.map(localDate => (
           <CheckInCell
             key={localDate}
+            treatment={treatment}
             localDate={localDate}
             isToday={localDate === today}
-            checkIn={findCheckIn(treatment, checkIns, localDate)}
           />
         ))}
       </View>

@@ -6,7 +6,7 @@ test.each([
   ['1 ml · Twice a day', { doseNote: '1 ml', dosesPerDay: 2 }],
   ['Every Sunday', { weekdays: [0] }],
   ['Mon, Wed and Sun', { weekdays: [0, 1, 3] }],
-  ['Every Friday, 3 times a day', { weekdays: [5], dosesPerDay: 3 }],
+  ['Every Friday · 3 times a day', { weekdays: [5], dosesPerDay: 3 }],
 ])('describes a treatment as "%s"', (expected, overrides) => {
   expect(describeTreatment(createTreatment(overrides))).toBe(expected);
 });

@@ -1,5 +1,6 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createState } from '../../../../test/factories';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderScreen';
 import { createTreatment } from '../../../../test/routineFactories';
 
@@ -22,7 +23,7 @@ test('lists the doses from morning to evening', async () => {
 test('checks the evening dose without the morning one', async () => {
   await renderChecklist({ treatments: [serum] });
 
-  await fireEventAsync.press(getCheckbox('Serum, Evening'));
+  await pressControl('checkbox', 'Serum, Evening');
 
   expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
     'Serum, Evening',
@@ -35,7 +36,7 @@ test('counts a dose that is checked offline', async () => {
     session: { isOnline: false },
   });
 
-  await fireEventAsync.press(getCheckbox('Tablet, 1 mg'));
+  await pressControl('checkbox', 'Tablet, 1 mg');
 
   expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
 });
@@ -43,7 +44,7 @@ test('counts a dose that is checked offline', async () => {
 test('says when everything is done', async () => {
   await renderChecklist({ treatments: [tablet] });
 
-  await fireEventAsync.press(getCheckbox('Tablet, 1 mg'));
+  await pressControl('checkbox', 'Tablet, 1 mg');
 
   expect(screen.getByText('All done')).toBeOnTheScreen();
 });
@@ -57,9 +58,7 @@ test('says when nothing is due', async () => {
 test('opens the form when there is no treatment', async () => {
   const { getRouteName } = await renderChecklist();
 
-  await fireEventAsync.press(
-    screen.getByRole('button', { name: /Add a treatment/ }),
-  );
+  await pressControl('button', /Add a treatment/);
 
   expect(getRouteName()).toBe('TreatmentForm');
 });

@@ -1,9 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderScreen';
 import { selectSettings } from '../../../store/slices/settingsSlice';
-
-const pressControl = (role, name) =>
-  fireEventAsync.press(screen.getByRole(role, { name }));
 
 const getPicker = () => screen.getByTestId('date-time-picker');
 

@@ -1,5 +1,6 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createScan, createState } from '../../../../test/factories';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderScreen';
 import {
   createArchivedTreatment,
@@ -16,9 +17,6 @@ const todayScan = createScan({
 
 const renderCalendar = options =>
   renderScreen('Calendar', { state: createState(options) });
-
-const pressControl = (role, name) =>
-  fireEventAsync.press(screen.getByRole(role, { name }));
 
 const getDay = name => screen.getByRole('radio', { name });
 
@@ -71,7 +69,9 @@ describe('the scans of a date', () => {
   test('show their scores', async () => {
     await renderCalendar({ hasPlus: true, scans: [baseline, todayScan] });
 
-    expect(screen.getByText('Crown 56')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /Week 2 scan/ }),
+    ).toHaveTextContent(/Hairline63Crown56Temples55/);
   });
 
   test('are all listed', async () => {

@@ -1,15 +1,13 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { createState } from '../../../../test/factories';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderScreen';
 import { selectNotificationPermission } from '../../../store/slices/sessionSlice';
 
 const BUTTONS_TO_SCHEDULE = ['Get started', 'I understand'];
 const BUTTONS_TO_TREATMENTS = [...BUTTONS_TO_SCHEDULE, 'Continue'];
 const BUTTONS_TO_NOTIFICATIONS = [...BUTTONS_TO_TREATMENTS, 'Skip for now'];
-
-const pressButton = name =>
-  fireEventAsync.press(screen.getByRole('button', { name }));
 
 async function renderOnboarding(buttonNames = []) {
   const state = createState({
@@ -19,7 +17,7 @@ async function renderOnboarding(buttonNames = []) {
   });
   const rendered = await renderScreen('Onboarding', { state });
   for (const name of buttonNames) {
-    await pressButton(name);
+    await pressControl('button', name);
   }
   return rendered;
 }
@@ -65,7 +63,7 @@ test('lists a treatment that was added on the treatments step', async () => {
   await renderOnboarding([...BUTTONS_TO_TREATMENTS, 'Add a treatment']);
 
   await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Serum');
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(
     await screen.findByRole('button', { name: /Edit Serum/ }),
@@ -75,7 +73,7 @@ test('lists a treatment that was added on the treatments step', async () => {
 test('schedules reminders once notifications are allowed', async () => {
   const { services } = await renderOnboarding(BUTTONS_TO_NOTIFICATIONS);
 
-  await pressButton('Turn on reminders');
+  await pressControl('button', 'Turn on reminders');
 
   expect(services.reminders.scheduledReminders[0].id).toBe('scan-2027-01-15');
 });
@@ -86,7 +84,7 @@ test('leads to Home when notifications are denied', async () => {
   );
   services.reminders.setPermission('denied');
 
-  await pressButton('Turn on reminders');
+  await pressControl('button', 'Turn on reminders');
 
   expect(selectNotificationPermission(store.getState())).toBe('denied');
   expect(getRouteName()).toBe('Home');
@@ -97,7 +95,7 @@ test('leads to Home without the system prompt after "Not now"', async () => {
     BUTTONS_TO_NOTIFICATIONS,
   );
 
-  await pressButton('Not now');
+  await pressControl('button', 'Not now');
 
   expect(services.reminders.requestPermission).not.toHaveBeenCalled();
   expect(getRouteName()).toBe('Home');

@@ -1,5 +1,6 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createState } from '../../../../test/factories';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderScreen';
 import {
   createArchivedTreatment,
@@ -19,9 +20,7 @@ const getCheckbox = name => screen.getByRole('checkbox', { name });
 test('opens the form from the empty state', async () => {
   const { getRouteName } = await renderScreen('Routine');
 
-  await fireEventAsync.press(
-    screen.getByRole('button', { name: 'Add a treatment' }),
-  );
+  await pressControl('button', 'Add a treatment');
 
   expect(getRouteName()).toBe('TreatmentForm');
 });
@@ -43,7 +42,7 @@ test('shows the adherence of the last 30 days', async () => {
 test('extends the streak when today is checked', async () => {
   await renderRoutine('1111111');
 
-  await fireEventAsync.press(getCheckbox('Serum, today'));
+  await pressControl('checkbox', 'Serum, today');
 
   expect(screen.getByText('8-day streak')).toBeOnTheScreen();
 });
@@ -51,7 +50,7 @@ test('extends the streak when today is checked', async () => {
 test('repairs the streak when a past date is checked', async () => {
   await renderRoutine('1111011');
 
-  await fireEventAsync.press(getCheckbox('Serum, Tuesday 5 January'));
+  await pressControl('checkbox', 'Serum, Tuesday 5 January');
 
   expect(screen.getByText('7-day streak')).toBeOnTheScreen();
 });
@@ -59,7 +58,7 @@ test('repairs the streak when a past date is checked', async () => {
 test('records one of two doses with one press', async () => {
   await renderRoutine('3', createTreatment({ dosesPerDay: 2 }));
 
-  await fireEventAsync.press(getCheckbox('Serum, today, 0 of 2 done'));
+  await pressControl('checkbox', 'Serum, today, 0 of 2 done');
 
   expect(getCheckbox('Serum, today, 1 of 2 done')).toBePartiallyChecked();
 });
@@ -67,7 +66,7 @@ test('records one of two doses with one press', async () => {
 test('clears a finished check-in with another press', async () => {
   await renderRoutine('11111111');
 
-  await fireEventAsync.press(getCheckbox('Serum, today'));
+  await pressControl('checkbox', 'Serum, today');
 
   expect(getCheckbox('Serum, today')).not.toBeChecked();
 });
@@ -91,9 +90,7 @@ test('has a checkbox only for the dates on which a treatment is due', async () =
 test('restores an archived treatment', async () => {
   await renderRoutine('1', createArchivedTreatment({ stopDate: '2027-01-03' }));
 
-  await fireEventAsync.press(
-    screen.getByRole('button', { name: 'Restore Serum' }),
-  );
+  await pressControl('button', 'Restore Serum');
 
   expect(getCheckbox('Serum, today')).toBeOnTheScreen();
 });

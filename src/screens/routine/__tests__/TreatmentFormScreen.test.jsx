@@ -1,11 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createState } from '../../../../test/factories';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderScreen';
 import { createTreatment } from '../../../../test/routineFactories';
 import { selectAllTreatments } from '../../../store/slices/treatmentsSlice';
-
-const pressControl = (role, name) =>
-  fireEventAsync.press(screen.getByRole(role, { name }));
 
 const enterText = (label, text) =>
   fireEventAsync.changeText(screen.getByLabelText(label), text);
