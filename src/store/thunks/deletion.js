@@ -21,13 +21,17 @@ export const finishPendingDeletions =
       if (!selectCanSend(getState())) {
         return;
       }
-      try {
-        for (const deletion of selectPendingDeletions(getState())) {
+      for (const deletion of selectPendingDeletions(getState())) {
+        try {
           await dispatch(finishDeletion(deletion));
-        }
-      } catch (error) {
-        if (!(error instanceof ApiError)) {
-          logError('Failed to finish a scan deletion', error);
+        } catch (error) {
+          if (!(error instanceof ApiError)) {
+            logError('Failed to finish a scan deletion', error);
+          }
+          // A refusal concerns one scan; any other failure would repeat for the rest.
+          if (error.reason !== 'refused') {
+            return;
+          }
         }
       }
     });

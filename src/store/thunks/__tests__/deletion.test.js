@@ -45,6 +45,19 @@ test('keeps a deletion queued while the server is unreachable', async () => {
   expect(selectNeedsSync(store.getState())).toBe(true);
 });
 
+test('continues with the next deletion after a refusal', async () => {
+  const pendingDeletions = ['first', 'second'].map(scanId => ({
+    scanId,
+    paths: [],
+  }));
+  const { store, server } = await setUpStore({ device: { pendingDeletions } });
+  server.setResponse('delete', { status: 422 });
+
+  await store.dispatch(syncWithServer());
+
+  expect(server.requests.at(-1).scanId).toBe('second');
+});
+
 test('removes the files that an interrupted deletion left', async () => {
   const { store, services } = await setUpSentScan();
   jest
