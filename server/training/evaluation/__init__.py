@@ -1,0 +1,1 @@
+"""Measures the shipped scorer on photos and rendered people that training never sees."""
