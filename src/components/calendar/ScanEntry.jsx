@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { ZONE_LABELS } from '../../content/labels';
 import { ZONES } from '../../domain/zones';
-import { spacing } from '../../theme';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';

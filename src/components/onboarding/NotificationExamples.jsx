@@ -9,9 +9,7 @@ import Icon from '../common/Icon';
 import Typography from '../common/Typography';
 import WhorlMark from '../common/WhorlMark';
 
-const PATTERN_SIZE = 1400;
-// Puts the centre of the whorl at a corner of the card.
-const PATTERN_OFFSET = PATTERN_SIZE / 2;
+const PATTERN_SIZE = 800;
 
 /** A lock screen with the two reminders, at the times that the user chose. */
 export default function NotificationExamples() {
@@ -27,7 +25,7 @@ export default function NotificationExamples() {
       <WhorlMark
         size={PATTERN_SIZE}
         color="heroPattern"
-        strokeWidth={1.4}
+        strokeWidth={2.4}
         style={styles.pattern}
       />
       <View aria-hidden style={styles.clock}>
@@ -65,10 +63,12 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     overflow: 'hidden',
   },
+  // The centre of the whorl is behind the notifications.
   pattern: {
     position: 'absolute',
-    right: -PATTERN_OFFSET,
-    bottom: -PATTERN_OFFSET,
+    top: '58%',
+    left: '50%',
+    margin: -PATTERN_SIZE / 2,
   },
   clock: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.md },
   source: {

@@ -27,7 +27,12 @@ export default function WelcomeStep({ indicator, onNext }) {
       >
         <WelcomeHero />
         <View style={styles.text}>
-          <Typography role="heading" variant="display" color="primary">
+          <Typography
+            role="heading"
+            variant="display"
+            color="primary"
+            style={styles.title}
+          >
             See what your hair is really doing
           </Typography>
           <Typography color="onSurfaceVariant" style={styles.message}>
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.md,
   },
+  title: { maxWidth: 350 },
   message: { marginTop: spacing.md },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
 });
