@@ -3,11 +3,16 @@ process.env.TZ = 'America/New_York';
 
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
+  '@bam.tech',
+  '@dr.pogodin',
+  '@mhpdev',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
+  '@sayem314',
   'd3-',
   'delaunator',
+  'exifreader',
   'immer',
   'internmap',
   'react-redux',

@@ -1,14 +1,4 @@
-import dayjs from 'dayjs';
-import exifr from 'exifr';
-
-async function readLocalDate(file) {
-  // exifr rejects formats without EXIF support, such as WebP. They have no date.
-  const tags = await exifr
-    .parse(await file.arrayBuffer(), ['DateTimeOriginal'])
-    .catch(() => null);
-  const takenAt = dayjs(tags?.DateTimeOriginal ?? null);
-  return takenAt.isValid() ? takenAt.format('YYYY-MM-DD') : null;
-}
+import { readExifDate } from '../../src/utils/readExifDate';
 
 /** @returns {import('../../src/services/types').PhotoPicker} */
 export function createPhotoPicker({ chooseFiles, blobUris }) {
@@ -18,7 +8,9 @@ export function createPhotoPicker({ chooseFiles, blobUris }) {
       return Promise.all(
         files.map(async file => ({
           uri: blobUris.createUri(file),
-          localDate: await readLocalDate(file),
+          localDate: await readExifDate(
+            new Uint8Array(await file.arrayBuffer()),
+          ),
         })),
       );
     },

@@ -1,0 +1,80 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+import Pager from '../Pager';
+
+const mockSetPage = jest.fn();
+
+// The library sends its commands to a native view, which the test renderer lacks.
+jest.mock('react-native-pager-view', () => {
+  const { useImperativeHandle } = require('react');
+  const { View: MockView } = require('react-native');
+  return function PagerView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ setPageWithoutAnimation: mockSetPage }));
+    return <MockView testID="pager" {...props} />;
+  };
+});
+
+function renderPager(initialIndex) {
+  const onPageChange = jest.fn();
+  const createPager = pageIndex => (
+    <Pager pageIndex={pageIndex} onPageChange={onPageChange}>
+      {['a', 'b', 'c'].map(key => (
+        <View key={key} />
+      ))}
+    </Pager>
+  );
+  mockSetPage.mockClear();
+  render(createPager(initialIndex));
+  return {
+    onPageChange,
+    setPageIndex: pageIndex => screen.rerender(createPager(pageIndex)),
+  };
+}
+
+function emitEvent(name, nativeEvent) {
+  fireEvent(screen.getByTestId('pager'), name, { nativeEvent });
+}
+
+function swipeToPage(position) {
+  emitEvent('pageScrollStateChanged', { pageScrollState: 'dragging' });
+  emitEvent('pageSelected', { position });
+}
+
+test('opens at pageIndex', () => {
+  renderPager(2);
+
+  expect(screen.getByTestId('pager')).toHaveProp('initialPage', 2);
+});
+
+test('reports a swipe', () => {
+  const { onPageChange } = renderPager(0);
+
+  swipeToPage(1);
+
+  expect(onPageChange).toHaveBeenCalledWith(1);
+});
+
+test('moves to a changed pageIndex', () => {
+  renderPager(0).setPageIndex(2);
+
+  expect(mockSetPage).toHaveBeenCalledWith(2);
+});
+
+test('does not interrupt a swipe when pageIndex follows it', () => {
+  const { setPageIndex } = renderPager(0);
+
+  swipeToPage(1);
+  setPageIndex(1);
+
+  expect(mockSetPage).not.toHaveBeenCalled();
+});
+
+test('ignores a late report of an earlier pageIndex', () => {
+  const { onPageChange, setPageIndex } = renderPager(0);
+  setPageIndex(1);
+  setPageIndex(2);
+
+  emitEvent('pageSelected', { position: 1 });
+
+  expect(onPageChange).not.toHaveBeenCalled();
+});

@@ -1,0 +1,40 @@
+import dayjs from 'dayjs';
+import { createReader, errors } from 'exifreader/core';
+import { heic, jpeg, png, webp } from 'exifreader/formats';
+import { exif } from 'exifreader/groups';
+import { logError } from './logError';
+
+const reader = createReader({
+  formats: [jpeg, heic, png, webp],
+  groups: [exif],
+});
+
+async function readDateTime(bytes) {
+  try {
+    const tags = await reader.load(bytes);
+    return tags.exif?.DateTimeOriginal?.description;
+  } catch (error) {
+    const hasNoMetadata =
+      error instanceof errors.UnsupportedFormatError ||
+      error instanceof errors.MetadataMissingError;
+    if (!hasNoMetadata) {
+      logError('Failed to parse the EXIF data', error);
+    }
+    return null;
+  }
+}
+
+/**
+ * The local date that the camera recorded, or null.
+ *
+ * @param {Uint8Array} bytes An image file, or its header.
+ */
+export async function readExifDate(bytes) {
+  const dateTime = await readDateTime(bytes);
+  if (!dateTime) {
+    return null;
+  }
+  // The format is `YYYY:MM:DD HH:MM:SS`. A camera without a clock writes zeros.
+  const localDate = dateTime.slice(0, 10).replace(/:/g, '-');
+  return dayjs(localDate).format('YYYY-MM-DD') === localDate ? localDate : null;
+}
