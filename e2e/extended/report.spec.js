@@ -13,9 +13,6 @@ async function createReport({ page, phone }, options) {
   await page.getByRole('radio', { name: 'All' }).click();
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Create report' }).click();
-  await (
-    await download
-  ).saveAs(`/tmp/history/r${options.fileUrls ? 1 : 2}.pdf`); // TMP
   return readPdf(await download);
 }
 
@@ -23,12 +20,12 @@ test(
   'the shared report has the photos, chart, treatments, method and disclaimer',
   { tag: '@extended' },
   async ({ page, phone }) => {
-    const { pageTexts, imageCount } = await createReport(
+    const { pageTexts, jpegCount } = await createReport(
       { page, phone },
       createDemoOptions(),
     );
 
-    expect(imageCount).toBe(6);
+    expect(jpegCount).toBe(6);
     expect(pageTexts).toEqual([
       expect.stringMatching(/26 scans.*Scores over time.*not a medical device/),
       expect.stringMatching(/Treatments.*\d+ of \d+ doses.*Notes.*Method/),

@@ -89,7 +89,7 @@ function describeMeasuredChange({ zones, isTreatmentRecent }) {
   if (changedZones.length === 0) {
     return {
       headline: 'No clear change',
-      sentence: 'Your scores are within your usual variation.',
+      sentence: 'Any difference in your scores is too small to be sure of.',
       isUnclear: true,
     };
   }

@@ -1,8 +1,9 @@
+import round from 'lodash/round';
 import { DAYS_PER_WEEK } from '../domain/dates';
 import { formatCount, formatDate } from '../utils/format';
 import { ZONE_LABELS } from './labels';
 
-const DAYS_PER_MONTH = 365.25 / 12;
+const DAYS_PER_YEAR = 365.25;
 const DURATION_UNITS = [
   { maxDayCount: 13, unit: 'day', unitDayCount: 1 },
   {
@@ -10,7 +11,17 @@ const DURATION_UNITS = [
     unit: 'week',
     unitDayCount: DAYS_PER_WEEK,
   },
-  { maxDayCount: Infinity, unit: 'month', unitDayCount: DAYS_PER_MONTH },
+  {
+    maxDayCount: 3 * DAYS_PER_YEAR,
+    unit: 'month',
+    unitDayCount: DAYS_PER_YEAR / 12,
+  },
+  {
+    maxDayCount: Infinity,
+    unit: 'year',
+    unitDayCount: DAYS_PER_YEAR,
+    precision: 1,
+  },
 ];
 
 export const COMPARISON_CAVEATS = {
@@ -23,15 +34,15 @@ export const COMPARISON_CAVEATS = {
   excluded: 'You left one of these scans out of your long-term trend.',
 };
 
-/** `on the same day`, `in 3 days`, `in 25 weeks`, `in 18 months`. */
+/** `on the same day`, `in 3 days`, `in 25 weeks`, `in 4.5 years`. */
 export function describeTimeBetween(dayCount) {
   if (dayCount === 0) {
     return 'on the same day';
   }
-  const { unit, unitDayCount } = DURATION_UNITS.find(
+  const { unit, unitDayCount, precision } = DURATION_UNITS.find(
     ({ maxDayCount }) => dayCount <= maxDayCount,
   );
-  return `in ${formatCount(Math.round(dayCount / unitDayCount), unit)}`;
+  return `in ${formatCount(round(dayCount / unitDayCount, precision), unit)}`;
 }
 
 /** @param {?import('../domain/types').ScoredScan} scan Null for an imported photo. */

@@ -17,12 +17,13 @@ import { buildListViews } from './listViews';
 import { REPORT_STYLES } from './styles';
 import { REPORT_PARTIALS, REPORT_TEMPLATE } from './templates';
 
-async function buildPhotoView({ photo, localDate, score }, files) {
+async function buildPhotoView({ photo, localDate, scan, score }, files) {
   const isStored = await files.exists(photo.path);
   return {
     base64: isStored ? await files.readBase64(photo.path) : null,
     date: formatDate(localDate, 'shortDayMonthYear'),
-    detail: score === null ? 'Imported' : `Score ${score}`,
+    detail: scan ? `Score ${score}` : 'Imported',
+    isImported: !scan,
   };
 }
 

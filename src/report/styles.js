@@ -36,9 +36,10 @@ footer b { white-space: nowrap; }
 .answer { margin: 14px 0; padding: 10px 16px 12px; border-radius: 12px; background: ${colors.primaryContainer}; }
 .answer h4 { color: ${colors.primary}; }
 .answer h2 { margin: 0; font-size: 18px; line-height: 24px; }
-.zones { display: flex; gap: 18px; }
+.zones { display: flex; gap: 36px; }
 .zone { flex: 1; }
-.photo { display: block; width: 100%; height: 214px; border-radius: 10px; background: ${colors.background}; object-fit: contain; }
+.photo { display: block; width: 100%; height: 242px; border-radius: 10px; background: ${colors.background}; object-fit: cover; }
+.imported { object-fit: contain; }
 .placeholder { display: flex; align-items: center; justify-content: center; color: ${colors.onSurfaceVariant}; }
 figure + figure { margin-top: 8px; }
 figcaption { padding: 4px 2px 0; font-size: 11px; }

@@ -19,7 +19,7 @@ const zoneColumn = `
   <h3><span class="{{zone}}">{{label}}</span> <small>{{zoneChange}}</small></h3>
   {{#photos}}
   <figure>
-    {{#base64}}<img class="photo" alt="" src="data:image/jpeg;base64,{{{base64}}}">{{/base64}}
+    {{#base64}}<img class="photo {{#isImported}}imported{{/isImported}}" alt="" src="data:image/jpeg;base64,{{{base64}}}">{{/base64}}
     {{^base64}}<div class="photo placeholder">Photo not found</div>{{/base64}}
     <figcaption><b>{{date}}</b> <span>{{detail}}</span></figcaption>
   </figure>

@@ -3,6 +3,9 @@ import { radii, spacing, tones, useTheme } from '../../theme';
 import Icon from './Icon';
 import Typography from './Typography';
 
+// A larger caption would hide the photo under it.
+const MAX_FONT_SCALES = { photo: 1.3 };
+
 /** A small tinted label that cannot be pressed. */
 export default function Tag({ label, icon, tone = 'neutral', style }) {
   const { colors } = useTheme();
@@ -13,7 +16,12 @@ export default function Tag({ label, icon, tone = 'neutral', style }) {
       style={[styles.tag, { backgroundColor: colors[containerColor] }, style]}
     >
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Typography variant="captionStrong" color={color} style={styles.label}>
+      <Typography
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[tone]}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </View>

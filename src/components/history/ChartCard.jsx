@@ -84,7 +84,12 @@ export default function ChartCard({ chartData }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.md },
-  toggles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  toggles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    marginHorizontal: -spacing.xs,
+  },
   selection: {
     marginHorizontal: -spacing.sm,
     marginBottom: spacing.xs,

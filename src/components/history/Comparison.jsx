@@ -75,6 +75,9 @@ export default function Comparison({ entries, initialIds }) {
         pairedEntry={pairedEntry}
         onSelect={activateEntry}
       />
+      <Typography variant="caption" color="onSurfaceVariant" align="center">
+        Pinch or double-tap the large photos to zoom.
+      </Typography>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { formatDate } from '../../utils/format';
 import Touchable from '../common/Touchable';
 import StoredPhoto from '../photos/StoredPhoto';
 
+const PHOTO_WIDTHS = { small: 70, large: 122 };
 // The shortest date style that tells the two photos apart.
 const CAPTION_STYLES = [
   { maxSpanDays: 60, dateStyle: 'shortDayMonth' },
@@ -13,7 +14,12 @@ const CAPTION_STYLES = [
 ];
 
 /** Thumbnails of the first and last of `scans`, as one button. A single scan is only a photo. */
-export default function FirstAndLatestPhotos({ scans, zone, onPress }) {
+export default function FirstAndLatestPhotos({
+  variant,
+  scans,
+  zone,
+  onPress,
+}) {
   const [firstScan, latestScan] = [scans[0], scans.at(-1)];
   const spanDays = countDaysBetween(firstScan.localDate, latestScan.localDate);
   const { dateStyle } = CAPTION_STYLES.find(
@@ -24,7 +30,7 @@ export default function FirstAndLatestPhotos({ scans, zone, onPress }) {
     <StoredPhoto
       photo={scan.photos[zone]}
       caption={formatDate(scan.localDate, dateStyle)}
-      style={styles.photo}
+      style={[styles.photo, { width: PHOTO_WIDTHS[variant] }]}
     />
   );
 
@@ -45,5 +51,5 @@ export default function FirstAndLatestPhotos({ scans, zone, onPress }) {
 
 const styles = StyleSheet.create({
   photos: { flexDirection: 'row', gap: spacing.xs },
-  photo: { width: 70, aspectRatio: PHOTO_ASPECT_RATIO },
+  photo: { aspectRatio: PHOTO_ASPECT_RATIO },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { describeLongTermChange } from '../../content/longTermChange';
 import { selectToday } from '../../store/slices/sessionSlice';
@@ -9,10 +9,14 @@ import Touchable from '../common/Touchable';
 import Typography from '../common/Typography';
 import FirstAndLatestPhotos from './FirstAndLatestPhotos';
 
+const MIN_WIDTH_FOR_COLUMNS = 330;
+
 /** The answer to "is my hair changing?" with the first and latest photo, drawn on a hero card. */
 export default function LongTermAnswer({ change }) {
   const navigation = useNavigation();
   const today = useSelector(selectToday);
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= MIN_WIDTH_FOR_COLUMNS;
   const { scans } = change;
   const { period, headline, sentence, photoZone, isUnclear } =
     describeLongTermChange(change, today);
@@ -26,8 +30,8 @@ export default function LongTermAnswer({ change }) {
   }
 
   return (
-    <View style={styles.answer}>
-      <View style={styles.text}>
+    <View style={[styles.answer, hasColumns && styles.columns]}>
+      <View style={[styles.text, hasColumns && styles.textColumn]}>
         <Typography variant="eyebrow" color="heroAccent">
           {period}
         </Typography>
@@ -54,6 +58,7 @@ export default function LongTermAnswer({ change }) {
         <FirstAndLatestPhotos
           scans={scans}
           zone={photoZone}
+          variant={hasColumns ? 'small' : 'large'}
           onPress={openComparison}
         />
       )}
@@ -62,13 +67,10 @@ export default function LongTermAnswer({ change }) {
 }
 
 const styles = StyleSheet.create({
-  answer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: spacing.xs },
+  answer: { gap: spacing.md },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  text: { gap: spacing.xs },
+  textColumn: { flex: 1 },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

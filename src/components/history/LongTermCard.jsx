@@ -5,7 +5,7 @@ import Card from '../common/Card';
 import Typography from '../common/Typography';
 import LongTermAnswer from './LongTermAnswer';
 
-/** The long-term answer above the zones that it leaves out or, while it is too early, the weeks still to go. */
+/** The long-term answer above the unchanged zones or, while it is too early, the weeks still to go. */
 export default function LongTermCard({ change }) {
   const { colors } = useTheme();
   const { zones, weekCount, remainingScanCount } = change;

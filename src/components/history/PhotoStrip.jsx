@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -35,8 +36,14 @@ export default function PhotoStrip({
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const activeIndex = entries.indexOf(activeEntry);
-  const visibleCount = Math.ceil(width / ITEM_WIDTH);
-  const [initialIndex] = useState(Math.max(activeIndex - visibleCount + 1, 0));
+  const visibleCount = Math.floor(width / ITEM_WIDTH);
+  const [initialIndex] = useState(
+    clamp(
+      activeIndex - Math.floor(visibleCount / 2),
+      0,
+      Math.max(entries.length - visibleCount, 0),
+    ),
+  );
 
   const spanDays = countDaysBetween(
     entries[0].localDate,
@@ -100,7 +107,7 @@ export default function PhotoStrip({
       renderItem={renderEntry}
       getItemLayout={getItemLayout}
       initialScrollIndex={initialIndex}
-      initialNumToRender={visibleCount}
+      initialNumToRender={visibleCount + 1}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}

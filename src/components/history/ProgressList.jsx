@@ -76,7 +76,7 @@ export default function ProgressList() {
       renderItem={renderScan}
       ListHeaderComponent={header}
       initialNumToRender={4}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={styles.content}
     />
   );

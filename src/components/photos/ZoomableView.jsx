@@ -34,7 +34,7 @@ export default function ZoomableView({ zoom, style, children }) {
   }
 
   const pinch = usePinchGesture({
-testID: 'zoom-pinch',
+    testID: 'zoom-pinch',
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const nextScale = clamp(scale.value * scaleChange, 1, MAX_SCALE);
@@ -48,7 +48,7 @@ testID: 'zoom-pinch',
     },
   });
   const pan = usePanGesture({
-testID: 'zoom-pan',
+    testID: 'zoom-pan',
     // Until the content is zoomed, a drag belongs to the surrounding scroll view or pager.
     enabled: useDerivedValue(() => scale.value > 1),
     averageTouches: true,
@@ -81,7 +81,10 @@ testID: 'zoom-pan',
     <View onLayout={handleLayout} style={[styles.frame, style]}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill}>
-          <Animated.View testID="zoomed-content" style={[styles.fill, zoomStyle]}>
+          <Animated.View
+            testID="zoomed-content"
+            style={[styles.fill, zoomStyle]}
+          >
             {children}
           </Animated.View>
         </View>
