@@ -54,9 +54,17 @@ export default function ZoneResultCard({ scan, zone, onPhotoPress }) {
             style={styles.reliability}
           />
         )}
-        <Typography variant="secondary" color="onSurfaceVariant">
-          {observations.join(' ')}
-        </Typography>
+        <View style={styles.observations}>
+          {observations.map((observation, index) => (
+            <Typography
+              key={index}
+              variant="secondary"
+              color="onSurfaceVariant"
+            >
+              {observation}
+            </Typography>
+          ))}
+        </View>
       </View>
     </Card>
   );
@@ -86,5 +94,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  observations: { gap: spacing.xs },
   reliability: { alignSelf: 'flex-start', marginBottom: 2 },
 });

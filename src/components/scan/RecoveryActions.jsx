@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { describeRecoveryLimit } from '../../content/scanStatus';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { selectIsOnline } from '../../store/slices/sessionSlice';
 import { keepRejectedPhoto, retryScan } from '../../store/thunks/submission';
+import { spacing } from '../../theme';
 import Button from '../common/Button';
+import Typography from '../common/Typography';
 
 const SECONDS_PER_MINUTE = 60;
 
@@ -26,6 +30,7 @@ export default function RecoveryActions({
   const isOnline = useSelector(selectIsOnline);
   const waitSeconds = useSecondsUntil(scan.failure?.retryAt ?? null);
   const isPending = scan.status === 'pending';
+  const footnote = describeRecoveryLimit(scan, actions);
   const retakeZone = scan.failure?.zone;
 
   return (
@@ -63,6 +68,16 @@ export default function RecoveryActions({
           onPress={() => dispatch(keepRejectedPhoto(scan.id))}
         />
       )}
+      {footnote && (
+        <Typography
+          variant="secondary"
+          color="onSurfaceVariant"
+          align="center"
+          style={styles.footnote}
+        >
+          {footnote}
+        </Typography>
+      )}
       {actions.includes('delete') && (
         <Button
           variant={actions.length === 1 ? 'destructive' : 'destructiveText'}
@@ -73,3 +88,7 @@ export default function RecoveryActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { marginVertical: spacing.sm },
+});

@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  describeRecoveryLimit,
-  describeUnfinishedScan,
-} from '../../content/scanStatus';
+import { describeUnfinishedScan } from '../../content/scanStatus';
 import { listRecoveryActions } from '../../domain/scanRecovery';
 import { useRestartScan } from '../../hooks/useStartScan';
 import { selectBaselineScan } from '../../store/selectors/scans';
@@ -17,7 +14,6 @@ import IconButton from '../common/IconButton';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import StatusMessage from '../common/StatusMessage';
-import Typography from '../common/Typography';
 import DeleteScanDialog from './DeleteScanDialog';
 import PhotoStack from './PhotoStack';
 import RecoveryActions from './RecoveryActions';
@@ -32,7 +28,6 @@ export default function ScanRecovery({ scan }) {
   const [dialogVariant, setDialogVariant] = useState(null);
   const { icon, tone, title, message } = describeUnfinishedScan(scan, isOnline);
   const actions = listRecoveryActions({ scan, hasBaseline, today });
-  const footnote = describeRecoveryLimit(scan, actions);
 
   const header = (
     <ScreenHeader
@@ -70,16 +65,6 @@ export default function ScanRecovery({ scan }) {
           onDelete={() => setDialogVariant('delete')}
           onRestart={() => setDialogVariant('restart')}
         />
-        {footnote && (
-          <Typography
-            variant="secondary"
-            color="onSurfaceVariant"
-            align="center"
-            style={styles.footnote}
-          >
-            {footnote}
-          </Typography>
-        )}
       </StatusMessage>
       {dialogVariant && (
         <DeleteScanDialog
@@ -99,5 +84,4 @@ export default function ScanRecovery({ scan }) {
 
 const styles = StyleSheet.create({
   badge: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
-  footnote: { marginTop: spacing.sm },
 });
