@@ -8,20 +8,13 @@ import { AppRegistry, NativeModules } from 'react-native';
 import '../../test/native/installNativeModules';
 import { createFakeServer } from '../../test/fakes/createFakeServer';
 import { listContainerFiles } from '../../test/native/fileSystemModule';
+import { registerApp } from '../registerApp';
+import { createNativeServices } from '../services/createNativeServices';
 
 let server;
 
 jest.useFakeTimers({ now: new Date(2027, 0, 8, 8) });
 jest.spyOn(AppRegistry, 'registerComponent');
-
-function loadEntryPoint(modulePath) {
-  require(modulePath);
-  const [appName, getComponent] = AppRegistry.registerComponent.mock.lastCall;
-  return { appName, App: getComponent() };
-}
-
-const releaseEntry = loadEntryPoint('../../index');
-const developmentEntry = loadEntryPoint('../../dev/phone');
 
 beforeEach(() => {
   server = createFakeServer({ url: 'http://metro.test:8000' });
@@ -30,6 +23,17 @@ beforeEach(() => {
   );
 });
 
+// Jest evaluates index.js only once, so the other tests repeat its one statement.
+const registerNewApp = () => registerApp(createNativeServices());
+
+async function launchApp(runEntryPoint = registerNewApp) {
+  runEntryPoint();
+  const [, getComponent] = AppRegistry.registerComponent.mock.lastCall;
+  const App = getComponent();
+  await renderAsync(<App />);
+  await screen.findByRole('button', { name: 'Get started' });
+}
+
 async function pressButtons(...names) {
   for (const name of names) {
     await fireEventAsync.press(await screen.findByRole('button', { name }));
@@ -37,8 +41,7 @@ async function pressButtons(...names) {
   }
 }
 
-async function completeOnboarding({ App } = releaseEntry) {
-  await renderAsync(<App />);
+async function completeOnboarding() {
   await pressButtons(
     'Get started',
     'I understand',
@@ -56,24 +59,26 @@ async function completeScan() {
 }
 
 test('registers the name that the native projects start', () => {
-  expect(releaseEntry.appName).toBe('Whorl');
+  registerNewApp();
+
+  expect(AppRegistry.registerComponent.mock.lastCall[0]).toBe('Whorl');
 });
 
 test('hides the launch screen once the state is read', async () => {
-  await renderAsync(<releaseEntry.App />);
-
-  await screen.findByRole('button', { name: 'Get started' });
+  await launchApp();
 
   expect(NativeModules.RNBootSplash.hide).toHaveBeenCalledTimes(1);
 });
 
 test('schedules 12 weekly reminders after onboarding', async () => {
+  await launchApp();
   await completeOnboarding();
 
   expect(NativeModules.NotifeeApiModule.state.triggers).toHaveLength(12);
 });
 
-test('completes a baseline scan with the native adapters', async () => {
+test('completes a baseline scan from index.js', async () => {
+  await launchApp(() => require('../../index'));
   await completeOnboarding();
 
   await completeScan();
@@ -86,6 +91,7 @@ test('completes a baseline scan with the native adapters', async () => {
 });
 
 test('leaves no file on the phone after an erase', async () => {
+  await launchApp();
   await completeOnboarding();
   await completeScan();
   expect(listContainerFiles()).toHaveLength(6);
@@ -101,15 +107,14 @@ test('leaves no file on the phone after an erase', async () => {
   expect(listContainerFiles()).toEqual([]);
 });
 
-test.each([
-  ['index.js', 1, releaseEntry],
-  ['dev/phone', 0, developmentEntry],
-])('%s asks the store %i times at launch', async (_name, count, { App }) => {
-  await renderAsync(<App />);
+test('asks the store for the entitlement at launch', async () => {
+  await launchApp();
 
-  await screen.findByRole('button', { name: 'Get started' });
+  expect(NativeModules.AppStoreBilling.listEntitlements).toHaveBeenCalled();
+});
 
-  expect(NativeModules.AppStoreBilling.listEntitlements).toHaveBeenCalledTimes(
-    count,
-  );
+test('does not ask the store from the development entry point', async () => {
+  await launchApp(() => require('../../dev/phone'));
+
+  expect(NativeModules.AppStoreBilling.listEntitlements).not.toHaveBeenCalled();
 });

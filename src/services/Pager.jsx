@@ -11,24 +11,26 @@ export default function Pager({ pageIndex, onPageChange, children, style }) {
   const pagerRef = useRef(null);
   const shownIndex = useRef(pageIndex);
   // The native view also reports a page set from here, possibly after a newer one was set.
-  const isSwiped = useRef(false);
+  const requestedIndexes = useRef([]);
 
   useEffect(() => {
     if (pageIndex !== shownIndex.current) {
       shownIndex.current = pageIndex;
-      isSwiped.current = false;
+      requestedIndexes.current.push(pageIndex);
       pagerRef.current.setPageWithoutAnimation(pageIndex);
     }
   }, [pageIndex]);
 
   function handleScrollStateChange({ nativeEvent }) {
-    if (nativeEvent.pageScrollState !== 'idle') {
-      isSwiped.current = true;
+    if (nativeEvent.pageScrollState === 'dragging') {
+      requestedIndexes.current = [];
     }
   }
 
   function handlePageSelected({ nativeEvent: { position } }) {
-    if (isSwiped.current && position !== shownIndex.current) {
+    if (position === shownIndex.current) {
+      requestedIndexes.current = [];
+    } else if (!requestedIndexes.current.includes(position)) {
       shownIndex.current = position;
       onPageChange(position);
     }

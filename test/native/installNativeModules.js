@@ -1,6 +1,6 @@
 // Importing this file fakes the native side of every library, so that the
 // libraries' own JavaScript runs in a test. Import it before any adapter.
-import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage/jest';
 import { NativeModules } from 'react-native';
 import { createAppStoreModule, createPlayModule } from './billingModules';
 import { createCameraFactory } from './cameraFactory';
@@ -38,7 +38,7 @@ function resetNativeModules() {
     NativeModules[name] ??= { addListener() {}, removeListeners() {} };
     Object.assign(NativeModules[name], nativeModule);
   }
-  clearAllMockStorages();
+  createAsyncStorage('whorl').clear();
 }
 
 resetNativeModules();

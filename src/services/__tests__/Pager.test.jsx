@@ -78,3 +78,21 @@ test('ignores a late report of an earlier pageIndex', () => {
 
   expect(onPageChange).not.toHaveBeenCalled();
 });
+
+test('reports a page that a screen reader selects without a drag', () => {
+  const { onPageChange } = renderPager(0);
+
+  emitEvent('pageSelected', { position: 1 });
+
+  expect(onPageChange).toHaveBeenCalledWith(1);
+});
+
+test('reports a swipe back to an earlier pageIndex', () => {
+  const { onPageChange, setPageIndex } = renderPager(0);
+  setPageIndex(1);
+  setPageIndex(2);
+
+  swipeToPage(1);
+
+  expect(onPageChange).toHaveBeenCalledWith(1);
+});

@@ -14,6 +14,15 @@ function ScanWeekday() {
   return <Text>Weekday {useSelector(selectSettings).scanWeekday}</Text>;
 }
 
+const mountGate = services =>
+  renderAsync(
+    <AppProviders services={services}>
+      <StoreGate>
+        <ScanWeekday />
+      </StoreGate>
+    </AppProviders>,
+  );
+
 async function renderGate(prepareStorage = () => {}) {
   const services = createFakeServices();
   Object.assign(services.stateStorage.entries, {
@@ -21,13 +30,7 @@ async function renderGate(prepareStorage = () => {}) {
     settings: '{"scanWeekday":3}',
   });
   prepareStorage(services.stateStorage);
-  await renderAsync(
-    <AppProviders services={services}>
-      <StoreGate>
-        <ScanWeekday />
-      </StoreGate>
-    </AppProviders>,
-  );
+  await mountGate(services);
   return services;
 }
 
@@ -67,4 +70,13 @@ test('asks for an update when the stored state is newer', async () => {
   await renderGate(storage => Object.assign(storage.entries, { version: '2' }));
 
   expect(screen.getByText('Update Whorl to continue')).toBeOnTheScreen();
+});
+
+test('keeps its store when the app is mounted again', async () => {
+  const services = await renderGate();
+  await screen.unmountAsync();
+
+  await mountGate(services);
+
+  expect(services.stateStorage.getMany).toHaveBeenCalledTimes(1);
 });
