@@ -5,7 +5,6 @@ import { formatDate } from '../../utils/format';
 import Touchable from '../common/Touchable';
 import StoredPhoto from '../photos/StoredPhoto';
 
-const PHOTO_WIDTHS = { small: 70, large: 122 };
 // The shortest date style that tells the two photos apart.
 const CAPTION_STYLES = [
   { maxSpanDays: 60, dateStyle: 'shortDayMonth' },
@@ -30,12 +29,16 @@ export default function FirstAndLatestPhotos({
     <StoredPhoto
       photo={scan.photos[zone]}
       caption={formatDate(scan.localDate, dateStyle)}
-      style={[styles.photo, { width: PHOTO_WIDTHS[variant] }]}
+      style={[styles.photo, styles[variant]]}
     />
   );
 
   if (scans.length === 1) {
-    return <View aria-hidden>{renderPhoto(firstScan)}</View>;
+    return (
+      <View aria-hidden style={styles.photos}>
+        {renderPhoto(firstScan)}
+      </View>
+    );
   }
   return (
     <Touchable
@@ -52,4 +55,6 @@ export default function FirstAndLatestPhotos({
 const styles = StyleSheet.create({
   photos: { flexDirection: 'row', gap: spacing.xs },
   photo: { aspectRatio: PHOTO_ASPECT_RATIO },
+  small: { width: 70 },
+  large: { flex: 1, maxWidth: '50%' },
 });

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describePhoto } from '../../content/photoHistory';
 import { useServices } from '../../context/ServicesContext';
@@ -25,6 +26,29 @@ function fitPhoto(photo, pageSize) {
 export default function TimelinePager({ entries, pageIndex, onPageChange }) {
   const { Pager } = useServices();
   const [pageSize, handleLayout] = useLayoutSize();
+  // React skips an element that it has already rendered, which keeps a swipe cheap.
+  const emptyPages = useMemo(
+    () => entries.map(({ id }) => <View key={id} collapsable={false} />),
+    [entries],
+  );
+
+  function renderPage(entry, index) {
+    if (Math.abs(index - pageIndex) > 1) {
+      return emptyPages[index];
+    }
+    return (
+      <View key={entry.id} collapsable={false}>
+        <View aria-hidden={index !== pageIndex} style={[styles.page, pageSize]}>
+          <StoredPhoto
+            variant="full"
+            photo={entry.photo}
+            label={describePhoto(entry)}
+            style={[styles.photo, pageSize && fitPhoto(entry.photo, pageSize)]}
+          />
+        </View>
+      </View>
+    );
+  }
 
   return (
     <View onLayout={handleLayout} style={styles.frame}>
@@ -33,26 +57,7 @@ export default function TimelinePager({ entries, pageIndex, onPageChange }) {
         onPageChange={onPageChange}
         style={StyleSheet.absoluteFill}
       >
-        {entries.map((entry, index) => (
-          <View key={entry.id} collapsable={false}>
-            {Math.abs(index - pageIndex) <= 1 && (
-              <View
-                aria-hidden={index !== pageIndex}
-                style={[styles.page, pageSize]}
-              >
-                <StoredPhoto
-                  variant="full"
-                  photo={entry.photo}
-                  label={describePhoto(entry)}
-                  style={[
-                    styles.photo,
-                    pageSize && fitPhoto(entry.photo, pageSize),
-                  ]}
-                />
-              </View>
-            )}
-          </View>
-        ))}
+        {entries.map(renderPage)}
       </Pager>
     </View>
   );
