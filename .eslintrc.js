@@ -18,7 +18,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2022: true },
-  ignorePatterns: ['out/', 'server/', 'vendor/', 'src/api/generated/'],
+  ignorePatterns: ['/out/', '/server/', '/vendor/', 'src/api/generated/'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.jsx'] } } },
   rules: {
     'no-nested-ternary': 'error',
