@@ -14,10 +14,7 @@ async function readDateTime(bytes) {
     const tags = await reader.load(bytes);
     return tags.exif?.DateTimeOriginal?.description;
   } catch (error) {
-    const hasNoMetadata =
-      error instanceof errors.UnsupportedFormatError ||
-      error instanceof errors.MetadataMissingError;
-    if (!hasNoMetadata) {
+    if (!(error instanceof errors.UnsupportedFormatError)) {
       logError('Failed to parse the EXIF data', error);
     }
     return null;

@@ -68,6 +68,13 @@ describe.each([
     expect(await photoPicker.pickPhotos()).toMatchObject([{ localDate: null }]);
   });
 
+  test('reports no date for a truncated photo', async () => {
+    const jpeg = await createJpeg({ DateTimeOriginal: '2024:03:09 23:30:00' });
+    const photoPicker = await setUp([jpeg.subarray(0, 24)]);
+
+    expect(await photoPicker.pickPhotos()).toMatchObject([{ localDate: null }]);
+  });
+
   test('resolves with no photos when the user cancels', async () => {
     const photoPicker = await setUp([]);
 
