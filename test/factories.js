@@ -27,7 +27,7 @@ export function createPhoto({ id = generateUuid(), ...overrides } = {}) {
 export function createZoneResult(overrides) {
   return {
     score: 50,
-    observations: ['Cover is even from left to right.'],
+    observations: ['Coverage is even from left to right.'],
     headBoundingBox: null,
     coverageMapPath: null,
     isLessReliable: false,
@@ -74,7 +74,7 @@ export function createScan({
     skipQualityCheckZones: [],
     results: isComplete ? results : null,
     modelVersion: isComplete ? MODEL_VERSION : null,
-    summary: isComplete ? 'Your photos show even cover.' : null,
+    summary: isComplete ? 'Your photos show even coverage.' : null,
     comparedScanId: null,
     note: '',
     isExcluded: false,

@@ -59,7 +59,7 @@ test('calendar with a pending scan', async ({ page, phone }) => {
   const state = createState({ scans: [createScan({ status: 'pending' })] });
   await openCalendar({ page, phone }, { state, isOffline: true });
   await page
-    .getByRole('button', { name: 'Waiting to be sent' })
+    .getByRole('button', { name: 'Waiting to send' })
     .scrollIntoViewIfNeeded();
   await captureScreen(page, 'calendar-pending-scan');
 });

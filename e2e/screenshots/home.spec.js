@@ -20,7 +20,7 @@ const STATES = {
     isOffline: true,
   },
   'failed-scan': {
-    text: 'We couldn’t score your scan',
+    text: 'Whorl couldn’t score your scan',
     state: createSecondWeekState(createScan({ status: 'failed' })),
   },
   'baseline-only-no-treatments': {

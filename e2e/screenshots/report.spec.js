@@ -13,12 +13,12 @@ const OUTCOMES = [
   { name: 'success', text: 'Your report is ready' },
   {
     name: 'creation-failed',
-    text: 'The report could not be created',
+    text: 'The report couldn’t be created',
     controls: { failingCalls: ['pdf.savePdf'] },
   },
   {
     name: 'sharing-failed',
-    text: 'The report could not be shared',
+    text: 'The report couldn’t be shared',
     controls: { failingCalls: ['sharing.shareFile'] },
   },
 ];

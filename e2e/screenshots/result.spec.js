@@ -16,7 +16,7 @@ import {
 } from '../support/scanSteps';
 
 const STATES = {
-  history: { text: 'One week cannot show real change', ...createDemoOptions() },
+  history: { text: 'One scan can’t show real change', ...createDemoOptions() },
   'each-trend': {
     text: '−4 Losing ground',
     state: createSecondWeekState(

@@ -83,7 +83,9 @@ test('completes a baseline scan from index.js', async () => {
 
   await completeScan();
 
-  expect(await screen.findByText('Your photos show even cover.')).toBeVisible();
+  expect(
+    await screen.findByText('Your photos show even coverage.'),
+  ).toBeVisible();
   const uploadedImages = server.requests
     .filter(({ operation }) => operation === 'upload')
     .map(({ body }) => JSON.parse(Buffer.from(body)));

@@ -28,7 +28,7 @@ export const COMPARISON_CAVEATS = {
   imported:
     'Imported photos have no score, because another camera and framing would read as change.',
   model:
-    'Scoring was updated between these scans, so their scores cannot be compared.',
+    'Scoring was updated between these scans, so their scores can’t be compared.',
   hairstyle:
     'You changed your hairstyle between these scans, which can move the score.',
   excluded: 'You left one of these scans out of your long-term trend.',

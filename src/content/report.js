@@ -20,11 +20,11 @@ export const REPORT_DISCLAIMER =
 
 export const REPORT_FAILURES = {
   creation: {
-    title: 'The report could not be created',
+    title: 'The report couldn’t be created',
     message: 'Check that your phone has free space, then try again.',
   },
   sharing: {
-    title: 'The report could not be shared',
+    title: 'The report couldn’t be shared',
     message: 'Nothing was sent. Try again, or choose another app.',
   },
 };

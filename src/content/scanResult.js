@@ -57,7 +57,7 @@ export function buildVariationNote(scan, usualVariation) {
   if (scan.isBaseline || scan.hasModelChanged) {
     return null;
   }
-  const caveat = 'One week cannot show real change.';
+  const caveat = 'One scan can’t show real change.';
   const zones = listZonesWithinVariation(scan, usualVariation);
   if (zones.length === 0) {
     return caveat;

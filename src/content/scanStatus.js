@@ -5,8 +5,8 @@ const FAILURE_MESSAGES = {
   invalid_response: 'The scores didn’t arrive properly.',
   timeout: 'Scoring took longer than it should.',
   busy: 'Whorl is busy at the moment.',
-  refused: 'Whorl couldn’t accept this scan.',
-  server_error: 'Something went wrong on our side.',
+  refused: 'The scan wasn’t accepted.',
+  server_error: 'Something went wrong on Whorl’s side.',
 };
 
 const REJECTIONS = {
@@ -99,7 +99,7 @@ function describeFailure({ reason, zone, rejectionReason }) {
     return {
       icon: 'cloud-alert-outline',
       tone: 'error',
-      title: 'We couldn’t score your scan',
+      title: 'Whorl couldn’t score your scan',
       message: `${FAILURE_MESSAGES[reason]} Your photos are safe on your phone.`,
     };
   }

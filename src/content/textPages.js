@@ -30,7 +30,7 @@ const scores = {
       heading: 'What else moves a score',
       paragraphs: [
         'Light, wet hair, styling products, a new parting and haircuts all change how much scalp shows. Scan with dry hair, in the same room and the same light.',
-        'When Whorl improves the way it measures, it shows no change between scores from before and after.',
+        'When Whorl improves the way it measures, it doesn’t compare new scores with older ones.',
       ],
     },
     {
@@ -105,6 +105,7 @@ const privacy = {
       heading: 'A new phone',
       paragraphs: [
         'Your history is part of an iPhone’s backup and of Android’s transfer to a new phone. The random ID is not: a new phone makes its own, and your history works as before.',
+        'The new phone can’t delete what the old one sent. Those copies leave the server after their 30 days.',
       ],
     },
     {

@@ -27,7 +27,7 @@ export function useReminderSchedule() {
       .schedule(buildReminderSchedule(inputs, clock.getNow()))
       .catch(error => {
         logError('Failed to schedule reminders', error);
-        dispatch(toastShown('Your reminders could not be updated.'));
+        dispatch(toastShown('Your reminders couldn’t be updated.'));
       });
   }, [clock, dispatch, inputs, isForeground, isPermitted, reminders]);
 }

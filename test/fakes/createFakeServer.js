@@ -39,10 +39,10 @@ export function createAnalysisResponse({ scores, zoneFields, ...body } = {}) {
   const zones = ZONES.map(zone => ({
     zone,
     score: scores?.[zone] ?? DEFAULT_SCORES[zone],
-    observations: ['Cover is even from left to right.'],
+    observations: ['Coverage is even from left to right.'],
     ...zoneFields,
   }));
-  const summary = 'Your photos show even cover.';
+  const summary = 'Your photos show even coverage.';
   const data = { zones, summary, modelVersion: MODEL_VERSION, ...body };
   return { status: 200, data };
 }

@@ -15,12 +15,12 @@ const UNFINISHED_ROWS = {
   },
   pending: {
     icon: 'cloud-upload-outline',
-    title: 'Waiting to be sent',
+    title: 'Waiting to send',
     subtitle: 'Your photos are saved on this phone',
   },
   analysing: {
     icon: 'progress-clock',
-    title: 'Being analysed',
+    title: 'Being scored',
     subtitle: 'Your scores are on their way',
   },
   failed: {

@@ -18,7 +18,7 @@ function getTapHint(hasTimer, isCountingDown) {
     return 'Tap anywhere to stop';
   }
   return hasTimer
-    ? 'Tap anywhere and we’ll count you down'
+    ? 'Tap anywhere to start the timer'
     : 'Tap anywhere to take the photo';
 }
 

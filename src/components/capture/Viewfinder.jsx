@@ -8,7 +8,7 @@ import CountdownBadge from './CountdownBadge';
 import PoseGuide from './PoseGuide';
 
 const FAILURE_MESSAGES = {
-  captureFailed: 'The photo couldn’t be taken. Please try again.',
+  captureFailed: 'The photo couldn’t be taken. Try again.',
   saveFailed:
     'The photo couldn’t be saved. Check that your phone has free space, then try again.',
 };

@@ -36,7 +36,7 @@ export default function ImportedPhotoSheet({ photo, onDismiss }) {
       await dispatch(deleteImportedPhoto(photo));
     } catch (error) {
       logError('Failed to delete an imported photo', error);
-      dispatch(toastShown('The photo could not be deleted. Try again.'));
+      dispatch(toastShown('The photo couldn’t be deleted. Try again.'));
     }
   }
 
@@ -45,7 +45,7 @@ export default function ImportedPhotoSheet({ photo, onDismiss }) {
       <ConfirmDialog
         isDestructive
         title="Delete this photo?"
-        message="It is removed from Whorl. The original in your gallery is not affected."
+        message="It will be removed from Whorl. The original stays in your gallery."
         confirmLabel="Delete"
         onConfirm={deletePhoto}
         onCancel={() => setIsConfirmingDeletion(false)}

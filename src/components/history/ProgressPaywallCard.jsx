@@ -37,8 +37,8 @@ export default function ProgressPaywallCard() {
           Is your hair changing?
         </Typography>
         <Typography color="onSurfaceVariant" align="center">
-          Whorl Plus follows your weekly scans and tells real change from a bad
-          hair day.
+          Whorl Plus follows your weekly scans, so you can see the pattern over
+          months.
         </Typography>
       </View>
       <View>

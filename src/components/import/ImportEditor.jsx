@@ -56,7 +56,7 @@ export default function ImportEditor({ header, photoImport }) {
       />
       <DiscardGuard
         title="Leave without importing?"
-        message="These photos have not been added to Whorl."
+        message="These photos haven’t been added to Whorl."
         confirmLabel="Leave"
         cancelLabel="Keep editing"
       />

@@ -40,7 +40,7 @@ export default function TodayChecklist() {
             <ListRow
               icon="calendar-check-outline"
               title="Nothing is due today"
-              subtitle="A free day never breaks a streak"
+              subtitle="Days like this never break a streak"
             />
           )}
         </RowGroup>

@@ -60,7 +60,7 @@ export default function SubscriptionSettings() {
     try {
       await billing.openSubscriptionSettings();
     } catch {
-      dispatch(toastShown('Couldn’t open the store. Try again later.'));
+      dispatch(toastShown('Whorl couldn’t open the store. Try again later.'));
     }
   }
 

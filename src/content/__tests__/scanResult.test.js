@@ -32,7 +32,7 @@ test('names a change that is within the usual variation', () => {
   const scan = createScoredScan({ scores: { crown: 46 } });
 
   expect(buildVariationNote(scan, USUAL_VARIATION)).toBe(
-    'The change at the crown is within your usual variation. One week cannot show real change.',
+    'The change at the crown is within your usual variation. One scan can’t show real change.',
   );
 });
 
@@ -40,6 +40,6 @@ test('keeps the caveat for a change beyond the usual variation', () => {
   const scan = createScoredScan({ scores: { crown: 40 } });
 
   expect(buildVariationNote(scan, USUAL_VARIATION)).toBe(
-    'One week cannot show real change.',
+    'One scan can’t show real change.',
   );
 });

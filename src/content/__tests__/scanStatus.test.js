@@ -30,8 +30,8 @@ test.each([
   ['invalid_response', 'The scores didn’t arrive properly.'],
   ['timeout', 'Scoring took longer than it should.'],
   ['busy', 'Whorl is busy at the moment.'],
-  ['refused', 'Whorl couldn’t accept this scan.'],
-  ['server_error', 'Something went wrong on our side.'],
+  ['refused', 'The scan wasn’t accepted.'],
+  ['server_error', 'Something went wrong on Whorl’s side.'],
 ])('explains the failure reason %s', (reason, expectedSentence) => {
   const scan = createScan({ status: 'failed', failure: { reason } });
 

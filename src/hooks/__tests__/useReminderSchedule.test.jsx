@@ -104,6 +104,6 @@ test('tells the user when scheduling fails', async () => {
   await act(async () => store.dispatch(settingsChanged({ scanWeekday: 0 })));
 
   expect(selectToast(store.getState()).message).toBe(
-    'Your reminders could not be updated.',
+    'Your reminders couldn’t be updated.',
   );
 });

@@ -65,7 +65,7 @@ export default function ImportPhotosScreen({ navigation }) {
         title="Start with your history"
         message="Add photos you took before Whorl, and see them beside your scans."
       />
-      <Banner message="Earlier photos get no score, because another camera or angle would look like a change. They are not sent to Whorl’s server." />
+      <Banner message="Earlier photos get no score, because another camera or angle would look like a change. They are never sent to Whorl’s server." />
     </Screen>
   );
 }

@@ -100,7 +100,7 @@ export default function TreatmentFormScreen({ navigation, route }) {
       <DiscardGuard
         isEnabled={formState.isDirty && !isFinished}
         title="Discard your changes?"
-        message="What you entered has not been saved."
+        message="What you entered hasn’t been saved."
         cancelLabel="Keep editing"
       />
     </Screen>

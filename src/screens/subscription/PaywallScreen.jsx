@@ -21,7 +21,7 @@ function getTagline(scanCount) {
     return 'Your first scan is free. Plus shows what follows.';
   }
   return scanCount === 1
-    ? 'Your baseline is set. Now watch it change.'
+    ? 'Your baseline is set. See what follows.'
     : 'Your history is safe. Pick up where you left off.';
 }
 

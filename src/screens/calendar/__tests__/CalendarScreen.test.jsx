@@ -95,7 +95,7 @@ describe('the scans of a date', () => {
       session: { isOnline: false },
     });
 
-    await pressControl('button', /Waiting to be sent/);
+    await pressControl('button', /Waiting to send/);
 
     expect(getRouteName()).toBe('Analysing');
   });

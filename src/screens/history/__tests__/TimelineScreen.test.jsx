@@ -145,7 +145,7 @@ describe('an imported photo', () => {
     await deletePhoto();
 
     expect(
-      await screen.findByText('The photo could not be deleted. Try again.'),
+      await screen.findByText('The photo couldn’t be deleted. Try again.'),
     ).toBeOnTheScreen();
     expect(selectAllImportedPhotos(store.getState())).toEqual([IMPORTED_PHOTO]);
   });

@@ -85,8 +85,8 @@ test('shares the same PDF again after a cancelled share sheet', async () => {
 });
 
 test.each([
-  ['pdf', 'savePdf', 'The report could not be created'],
-  ['sharing', 'shareFile', 'The report could not be shared'],
+  ['pdf', 'savePdf', 'The report couldn’t be created'],
+  ['sharing', 'shareFile', 'The report couldn’t be shared'],
 ])(
   'says so when %s.%s fails',
   async (serviceName, methodName, expectedTitle) => {

@@ -50,9 +50,9 @@ test('shows the summary, the observations and the disclaimer', async () => {
   });
 
   expect(screen.getByText('Your photos look the same.')).toBeOnTheScreen();
-  expect(screen.getAllByText('Cover is even from left to right.')).toHaveLength(
-    3,
-  );
+  expect(
+    screen.getAllByText('Coverage is even from left to right.'),
+  ).toHaveLength(3);
   expect(screen.getByText(/not a medical device/)).toBeOnTheScreen();
 });
 
