@@ -9,6 +9,13 @@ export function isEntitlementCacheValid({ checkedAt }, now) {
   );
 }
 
+/** Whether a cached subscription has passed its expiry or the cache's lifetime. */
+export function isSubscriptionStale(entitlement, now) {
+  const { pro, expiresAt } = entitlement;
+  const hasPeriodEnded = expiresAt !== null && new Date(expiresAt) <= now;
+  return pro && (hasPeriodEnded || !isEntitlementCacheValid(entitlement, now));
+}
+
 /**
  * `unconfirmed` is a subscription whose cache expired before the store answered.
  *

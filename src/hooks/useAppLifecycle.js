@@ -8,7 +8,10 @@ import {
   refreshToday,
   syncWithServer,
 } from '../store/thunks/lifecycle';
-import { refreshEntitlement } from '../store/thunks/subscription';
+import {
+  refreshEntitlement,
+  refreshStaleSubscription,
+} from '../store/thunks/subscription';
 import { useSyncRetries } from './useSyncRetries';
 
 const MINUTE_MS = 60_000;
@@ -34,6 +37,7 @@ export function useAppLifecycle() {
     () =>
       network.subscribe(isOnline => {
         dispatch(connectionChanged(isOnline));
+        dispatch(refreshStaleSubscription());
         dispatch(syncWithServer());
       }),
     [dispatch, network],
@@ -44,17 +48,18 @@ export function useAppLifecycle() {
     [billing, dispatch],
   );
 
-  // Checking at the start of each minute detects midnight and a new time zone.
+  // Checking at the start of each minute detects midnight, a new time zone and an expiry.
   useEffect(() => {
     let timer;
-    function scheduleDateCheck() {
+    function scheduleClockCheck() {
       const delay = MINUTE_MS - (clock.getNow().getTime() % MINUTE_MS);
       timer = setTimeout(() => {
         dispatch(refreshToday());
-        scheduleDateCheck();
+        dispatch(refreshStaleSubscription());
+        scheduleClockCheck();
       }, delay);
     }
-    scheduleDateCheck();
+    scheduleClockCheck();
     return () => clearTimeout(timer);
   }, [clock, dispatch]);
 

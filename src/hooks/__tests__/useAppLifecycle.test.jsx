@@ -12,6 +12,7 @@ import {
   selectNotificationPermission,
   selectToday,
 } from '../../store/slices/sessionSlice';
+import { purchasePlus } from '../../store/thunks/subscription';
 
 jest.useFakeTimers();
 
@@ -128,6 +129,45 @@ test('applies a purchase that is approved while the app is open', async () => {
   await act(async () =>
     services.billing.controls.setState({ entitlement: 'paid' }),
   );
+
+  expect(selectSubscriptionStatus(store.getState())).toBe('paid');
+});
+
+test('ends a trial that expires while the app is open', async () => {
+  const { store, services } = await launchApp();
+  await act(() => store.dispatch(purchasePlus()));
+  jest
+    .spyOn(services.billing, 'getEntitlement')
+    .mockResolvedValue({ pro: false, inTrial: false, expiresAt: null });
+  services.clock.setNow('2027-01-11T10:00:00');
+
+  await advanceTime(60_000);
+
+  expect(selectSubscriptionStatus(store.getState())).toBe('expired');
+});
+
+test('does not poll the store during a trial', async () => {
+  const { store, services } = await launchApp();
+  await act(() => store.dispatch(purchasePlus()));
+  jest.spyOn(services.billing, 'getEntitlement');
+  services.clock.setNow('2027-01-11T09:59:00');
+
+  await advanceTime(60_000);
+
+  expect(services.billing.getEntitlement).not.toHaveBeenCalled();
+});
+
+test('confirms a paused subscription on reconnection', async () => {
+  const { store, services } = await launchApp({ isOnline: false });
+  const { controls } = services.billing;
+  await act(async () => controls.setState({ entitlement: 'paid' }));
+  controls.setState({ billingOutcome: 'unreachable' });
+  services.clock.setNow('2027-01-20T10:00:00');
+  await enterForeground();
+  expect(selectSubscriptionStatus(store.getState())).toBe('unconfirmed');
+  controls.setState({ billingOutcome: 'success' });
+
+  await act(async () => services.network.setOnline(true));
 
   expect(selectSubscriptionStatus(store.getState())).toBe('paid');
 });

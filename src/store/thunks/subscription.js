@@ -1,9 +1,21 @@
-import { isEntitlementCacheValid } from '../../domain/entitlement';
+import {
+  isEntitlementCacheValid,
+  isSubscriptionStale,
+} from '../../domain/entitlement';
+import { selectAccess } from '../selectors/access';
 import {
   entitlementCacheExpired,
   entitlementReceived,
   selectEntitlement,
+  selectSubscriptionStatus,
 } from '../slices/entitlementSlice';
+import { toastShown } from '../slices/sessionSlice';
+
+// A paid screen closes when access ends, and the toast gives the reason.
+const LAPSE_MESSAGES = {
+  expired: 'Whorl Plus has ended. Nothing was deleted.',
+  unconfirmed: 'Whorl Plus is paused until the store can confirm it.',
+};
 
 const cacheEntitlement =
   entitlement =>
@@ -17,6 +29,7 @@ export const refreshEntitlement =
   () =>
   (dispatch, getState, { billing, billingQueue, clock }) =>
     billingQueue.runJob(async () => {
+      const hadPlus = selectAccess(getState()).hasPlus;
       try {
         dispatch(cacheEntitlement(await billing.getEntitlement()));
       } catch {
@@ -25,7 +38,20 @@ export const refreshEntitlement =
           dispatch(entitlementCacheExpired());
         }
       }
+      const lapseMessage = LAPSE_MESSAGES[selectSubscriptionStatus(getState())];
+      if (hadPlus && lapseMessage) {
+        dispatch(toastShown(lapseMessage));
+      }
     });
+
+/** The stores send no event when a subscription expires or when they become reachable. */
+export const refreshStaleSubscription =
+  () =>
+  (dispatch, getState, { clock }) => {
+    if (isSubscriptionStale(selectEntitlement(getState()), clock.getNow())) {
+      dispatch(refreshEntitlement());
+    }
+  };
 
 /** Resolves with `purchased`, `cancelled` or `pending`. */
 export const purchasePlus =

@@ -3,6 +3,7 @@ import { setUpStore } from '../../../../test/launchStore';
 import { selectAccess } from '../../selectors/access';
 import { selectSubscriptionStatus } from '../../slices/entitlementSlice';
 import { selectAllScans } from '../../slices/scansSlice';
+import { selectToast } from '../../slices/sessionSlice';
 import { purchasePlus, refreshEntitlement } from '../subscription';
 
 const scans = [createScan({ localDate: '2027-01-01' }), createScan()];
@@ -26,6 +27,22 @@ test('deletes no scan when the subscription expires', async () => {
   const { store } = await refreshSubscription({ entitlement: 'expired' });
 
   expect(selectAllScans(store.getState())).toEqual(scans);
+});
+
+test('says that Whorl Plus has ended', async () => {
+  const { store } = await refreshSubscription({ entitlement: 'expired' });
+
+  expect(selectToast(store.getState()).message).toBe(
+    'Whorl Plus has ended. Nothing was deleted.',
+  );
+});
+
+test('does not announce an earlier expiry again', async () => {
+  const { store } = await setUpStore({ entitlement: { hasSubscribed: true } });
+
+  await store.dispatch(refreshEntitlement());
+
+  expect(selectToast(store.getState())).toBeNull();
 });
 
 describe('while the store is unreachable', () => {
