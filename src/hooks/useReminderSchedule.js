@@ -5,6 +5,8 @@ import { buildReminderSchedule } from '../domain/reminderSchedule';
 import { selectReminderInputs } from '../store/selectors/reminders';
 import {
   selectNotificationPermission,
+  selectTimeZoneOffset,
+  selectToday,
   toastShown,
 } from '../store/slices/sessionSlice';
 import { logError } from '../utils/logError';
@@ -16,8 +18,10 @@ export function useReminderSchedule() {
   const { clock, reminders } = useServices();
   const inputs = useSelector(selectReminderInputs);
   const isPermitted = useSelector(selectNotificationPermission) === 'granted';
-  // Each return to the foreground reschedules, as the date or time zone may have changed.
   const isForeground = useIsForeground();
+  // Reminders are timestamps in a window of dates, so either change outdates them.
+  const today = useSelector(selectToday);
+  const timeZoneOffset = useSelector(selectTimeZoneOffset);
 
   useEffect(() => {
     if (!isPermitted || !isForeground) {
@@ -29,5 +33,14 @@ export function useReminderSchedule() {
         logError('Failed to schedule reminders', error);
         dispatch(toastShown('Your reminders couldn’t be updated.'));
       });
-  }, [clock, dispatch, inputs, isForeground, isPermitted, reminders]);
+  }, [
+    clock,
+    dispatch,
+    inputs,
+    isForeground,
+    isPermitted,
+    reminders,
+    timeZoneOffset,
+    today,
+  ]);
 }

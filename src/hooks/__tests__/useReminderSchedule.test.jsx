@@ -1,3 +1,5 @@
+/** @jest-environment ./test/TimeZoneEnvironment.js */
+/* global setTimeZone */
 import { act, renderHookAsync } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
@@ -11,6 +13,7 @@ import { ServicesContext } from '../../context/ServicesContext';
 import { selectToast } from '../../store/slices/sessionSlice';
 import { settingsChanged } from '../../store/slices/settingsSlice';
 import { deleteScan } from '../../store/thunks/capture';
+import { refreshToday } from '../../store/thunks/lifecycle';
 import { editTreatment, recordDoses } from '../../store/thunks/routine';
 import { useReminderSchedule } from '../useReminderSchedule';
 
@@ -34,6 +37,15 @@ function getNextReminderId({ reminders }, kind) {
   return reminders.scheduledReminders.find(reminder => reminder.kind === kind)
     .id;
 }
+
+function getReminderInstant({ reminders }, id) {
+  const { timestamp } = reminders.scheduledReminders.find(
+    reminder => reminder.id === id,
+  );
+  return new Date(timestamp).toISOString();
+}
+
+beforeEach(() => setTimeZone('Europe/London'));
 
 test('reschedules when a setting changes', async () => {
   const { store, services } = await renderSchedule();
@@ -84,6 +96,28 @@ test('reschedules on returning to the foreground', async () => {
   await act(async () => setAppState('active'));
 
   expect(getNextReminderId(services, 'routine')).toBe('routine-2027-01-20');
+});
+
+test('reminds at 20:00 daily and 09:00 on the scan day by default', async () => {
+  const { services } = await renderSchedule();
+
+  expect(getReminderInstant(services, 'routine-2027-01-08')).toBe(
+    '2027-01-08T20:00:00.000Z',
+  );
+  expect(getReminderInstant(services, 'scan-2027-01-15')).toBe(
+    '2027-01-15T09:00:00.000Z',
+  );
+});
+
+test('reschedules when the time zone changes while the app is open', async () => {
+  const { store, services } = await renderSchedule();
+  setTimeZone('Asia/Tokyo');
+
+  await act(async () => store.dispatch(refreshToday()));
+
+  expect(getReminderInstant(services, 'routine-2027-01-08')).toBe(
+    '2027-01-08T11:00:00.000Z',
+  );
 });
 
 test('schedules nothing without the notification permission', async () => {

@@ -7,6 +7,7 @@ import { eraseRequested, serverDataErased } from './deviceSlice';
 // What is true of this launch only. Never persisted.
 const initialState = {
   today: null,
+  timeZoneOffset: null,
   isOnline: true,
   notificationPermission: null,
   submissionProgress: null,
@@ -22,6 +23,9 @@ const sessionSlice = createSlice({
   reducers: {
     dateChanged(state, { payload: today }) {
       state.today = today;
+    },
+    timeZoneChanged(state, { payload: timeZoneOffset }) {
+      state.timeZoneOffset = timeZoneOffset;
     },
     connectionChanged(state, { payload: isOnline }) {
       state.isOnline = isOnline;
@@ -77,6 +81,7 @@ export const {
   notificationPermissionChanged,
   submissionEnded,
   submissionProgressed,
+  timeZoneChanged,
   toastDismissed,
   toastShown,
   writeFailureDismissed,
@@ -84,6 +89,7 @@ export const {
 } = sessionSlice.actions;
 
 export const selectToday = state => state.session.today;
+export const selectTimeZoneOffset = state => state.session.timeZoneOffset;
 export const selectIsOnline = state => state.session.isOnline;
 /** Null until the system has answered. */
 export const selectNotificationPermission = state =>

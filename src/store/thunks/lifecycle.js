@@ -1,6 +1,6 @@
 import { toLocalDate } from '../../domain/dates';
 import { logError } from '../../utils/logError';
-import { dateChanged } from '../slices/sessionSlice';
+import { dateChanged, timeZoneChanged } from '../slices/sessionSlice';
 import { finishPendingDeletions } from './deletion';
 import { resumeErase } from './erase';
 import { refreshNotificationPermission } from './notifications';
@@ -10,7 +10,9 @@ import { refreshEntitlement } from './subscription';
 export const refreshToday =
   () =>
   (dispatch, _getState, { clock }) => {
-    dispatch(dateChanged(toLocalDate(clock.getNow())));
+    const now = clock.getNow();
+    dispatch(dateChanged(toLocalDate(now)));
+    dispatch(timeZoneChanged(now.getTimezoneOffset()));
   };
 
 /** Reads what can change while the app is closed or in the background. */
