@@ -7,7 +7,7 @@ import {
   selectScansByDate,
 } from '../../store/selectors/scans';
 import { selectToday } from '../../store/slices/sessionSlice';
-import { formatDate } from '../../utils/format';
+import { formatDateInContext } from '../../utils/format';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import SectionHeader from '../common/SectionHeader';
@@ -29,8 +29,8 @@ export default function DayDetails({ localDate }) {
   return (
     <>
       <SectionHeader
-        title={formatDate(localDate, 'weekdayDayMonth')}
-        detail={isFuture && 'Coming up'}
+        title={formatDateInContext(localDate, today, 'weekdayDayMonth')}
+        detail={isFuture && scans.length === 0 && 'Coming up'}
       />
       {scans.map(scan =>
         isScanLocked(scan.id) ? (

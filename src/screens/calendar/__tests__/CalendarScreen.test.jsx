@@ -174,3 +174,20 @@ test('announces the next scan on its date', async () => {
 
   expect(screen.getByText('Your next scan')).toBeOnTheScreen();
 });
+
+test('names the year of a date in another year', async () => {
+  await renderCalendar();
+
+  await pressControl('button', 'Previous month');
+  await pressControl('radio', 'Thursday 31 December');
+
+  expect(screen.getByText('31 December 2026')).toBeOnTheScreen();
+});
+
+test('does not call a scan upcoming when travel has put its date in the future', async () => {
+  await renderCalendar({ scans: [createScan({ localDate: '2027-01-09' })] });
+
+  await pressControl('radio', 'Saturday 9 January, scan');
+
+  expect(screen.queryByText('Coming up')).toBeNull();
+});
