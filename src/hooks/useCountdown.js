@@ -28,7 +28,11 @@ export function useCountdown({ isEnabled, onFinish }) {
     return () => clearTimeout(timerId);
   }, [haptics, remainingSeconds, speech]);
 
-  useEffect(() => () => speech.stop(), [isEnabled, speech]);
+  // Becoming enabled must not stop speech, which may be announcing a failed photo.
+  useEffect(
+    () => (isEnabled ? () => speech.stop() : undefined),
+    [isEnabled, speech],
+  );
 
   return {
     remainingSeconds,

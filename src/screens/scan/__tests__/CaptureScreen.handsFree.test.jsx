@@ -4,6 +4,8 @@ import { renderScreen } from '../../../../test/renderScreen';
 import { createSecondWeekState } from '../../../../test/scanFactories';
 import { setAppState } from '../../../../test/setAppState';
 
+jest.mock('../../../utils/logError');
+
 const renderCapture = () =>
   renderScreen('Capture', { state: createSecondWeekState() });
 
@@ -60,6 +62,21 @@ describe('the countdown', () => {
       '1',
       'Photo taken',
     ]);
+  });
+
+  test('does not interrupt its announcement of a failed photo', async () => {
+    const { camera, speech } = await startThreeSecondCountdown();
+    let rejectCapture;
+    camera.capturePhoto.mockReturnValue(
+      new Promise((_resolve, reject) => (rejectCapture = reject)),
+    );
+    await advanceSeconds(3);
+    speech.stop.mockClear();
+
+    await act(async () => rejectCapture(new Error('Camera disconnected')));
+
+    expect(speech.speak).toHaveBeenLastCalledWith('No photo taken');
+    expect(speech.stop).not.toHaveBeenCalled();
   });
 
   test('gives one haptic signal a second', async () => {
