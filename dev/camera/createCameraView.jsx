@@ -1,20 +1,17 @@
 import { useImperativeHandle, useRef } from 'react';
-import { controls } from '../preview/stores';
 import { useSharedStore } from '../preview/useSharedStore';
 import WebcamVideo from './WebcamVideo';
 import './camera.css';
 
-const headUrls = import.meta.glob('./heads/*.jpg', {
-  eager: true,
-  import: 'default',
-});
-
 /**
  * The camera stand-in: a photo file, the webcam or a rendered head.
  *
- * @param {{capturePhoto: (element: HTMLElement) => Promise<string>}} dependencies
+ * @param {object} dependencies
+ * @param {object} dependencies.controls
+ * @param {(zone: string, density: string) => string} dependencies.getHeadUrl
+ * @param {(element: HTMLElement) => Promise<string>} dependencies.capturePhoto
  */
-export function createCameraView({ capturePhoto }) {
+export function createCameraView({ controls, getHeadUrl, capturePhoto }) {
   return function CameraView({ ref, zone, lens, isActive, onReady, onError }) {
     const { cameraSource, cameraPhotoUrls } = useSharedStore(controls);
     const elementRef = useRef(null);
@@ -35,8 +32,7 @@ export function createCameraView({ capturePhoto }) {
       );
     }
 
-    const url =
-      cameraPhotoUrls[zone] ?? headUrls[`./heads/${zone}-${cameraSource}.jpg`];
+    const url = cameraPhotoUrls[zone] ?? getHeadUrl(zone, cameraSource);
     return (
       <img
         // A camera session reports that it is ready each time that it restarts.

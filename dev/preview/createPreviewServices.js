@@ -2,6 +2,7 @@ import { version } from '../../package.json';
 import { createFakeBilling } from '../billing/createFakeBilling';
 import { capturePhoto } from '../camera/capturePhoto';
 import { createCameraView } from '../camera/createCameraView';
+import { getHeadUrl } from '../camera/getHeadUrl';
 import DateTimePicker from '../components/DateTimePicker';
 import Pager from '../components/Pager';
 import { createBlobUris } from '../services/createBlobUris';
@@ -69,7 +70,7 @@ export async function createPreviewServices(serverKind) {
     ...services,
     apiUrl: location.origin + SERVER_PATHS[serverKind],
     createSocket: createSocketFactory({ document, WebSocket }),
-    CameraView: createCameraView(cameraView),
+    CameraView: createCameraView({ ...cameraView, controls, getHeadUrl }),
     DateTimePicker,
     Pager,
   };

@@ -15,7 +15,7 @@ function createSession() {
     stop: jest.fn(async () => {}),
     dispose() {},
     addOnStartedListener: createSubscriber('started'),
-    addOnErrorListener: createSubscriber('error'),
+    addOnErrorListener: jest.fn(createSubscriber('error')),
   };
 }
 

@@ -1,46 +1,90 @@
-import { renderAsync } from '@testing-library/react-native';
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { NativeModules } from 'react-native';
 import '../../../test/native/installNativeModules';
+import { createCameraView } from '../../../dev/camera/createCameraView';
+import { createControls } from '../../../test/createControls';
 import CameraView from '../CameraView';
+
+jest.mock('../../../dev/camera/camera.css', () => ({}));
 
 const { CameraFactory } = NativeModules;
 
-async function renderCamera(overrides) {
+async function renderCamera(Camera, overrides) {
   const props = {
     ref: createRef(),
+    zone: 'crown',
     lens: 'front',
     isActive: true,
     onReady: jest.fn(),
     onError: jest.fn(),
     ...overrides,
   };
-  await renderAsync(<CameraView {...props} />);
+  await renderAsync(<Camera {...props} />);
   return props;
 }
 
-test('is ready once the session has started', async () => {
-  const { onReady } = await renderCamera();
+const renderAdapter = overrides => renderCamera(CameraView, overrides);
 
-  expect(onReady).toHaveBeenCalledTimes(1);
-});
+function failAdapter() {
+  const [listener] = CameraFactory.session.addOnErrorListener.mock.lastCall;
+  listener(new Error('Camera disconnected'));
+}
 
-test('does not start the session while inactive', async () => {
-  await renderCamera({ isActive: false });
+async function renderStandIn(overrides) {
+  const StandIn = createCameraView({
+    controls: createControls({ cameraSource: 'medium', cameraPhotoUrls: {} }),
+    getHeadUrl: () => 'head.jpg',
+    capturePhoto: async () => 'blob:photo',
+  });
+  const props = await renderCamera(StandIn, overrides);
+  fireEvent(screen.root, 'load');
+  return props;
+}
 
-  expect(CameraFactory.session.start).not.toHaveBeenCalled();
+const failStandIn = () => fireEvent(screen.root, 'error');
+
+describe.each([
+  ['adapter', renderAdapter, failAdapter],
+  ['stand-in', renderStandIn, failStandIn],
+])('CameraView contract: %s', (_name, renderView, failCamera) => {
+  test('is ready once the camera has started', async () => {
+    const { onReady } = await renderView();
+
+    expect(onReady).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not ready while inactive', async () => {
+    const { onReady } = await renderView({ isActive: false });
+
+    expect(onReady).not.toHaveBeenCalled();
+  });
+
+  test('resolves a capture with a URI', async () => {
+    const { ref } = await renderView();
+
+    expect(await ref.current.capturePhoto()).toMatch(/^(file|blob):/);
+  });
+
+  test('reports a failure as an Error', async () => {
+    const { onError } = await renderView();
+
+    failCamera();
+
+    expect(onError).toHaveBeenCalledWith(expect.any(Error));
+  });
 });
 
 test('reports a session that fails to start', async () => {
   CameraFactory.session.start.mockRejectedValue(new Error('Camera in use'));
 
-  const { onError } = await renderCamera();
+  const { onError } = await renderAdapter();
 
   expect(onError).toHaveBeenCalledWith(new Error('Camera in use'));
 });
 
-test('resolves a capture with a file URI', async () => {
-  const { ref } = await renderCamera();
+test("percent-encodes the captured file's path", async () => {
+  const { ref } = await renderAdapter();
 
   expect(await ref.current.capturePhoto()).toBe(
     'file:///App%20Data/tmp/photo.jpeg',
@@ -48,7 +92,7 @@ test('resolves a capture with a file URI', async () => {
 });
 
 test('captures 3:4 JPEG photos', async () => {
-  await renderCamera();
+  await renderAdapter();
 
   expect(CameraFactory.createPhotoOutput.mock.lastCall[0]).toMatchObject({
     containerFormat: 'jpeg',
@@ -57,7 +101,7 @@ test('captures 3:4 JPEG photos', async () => {
 });
 
 test("follows the interface's orientation", async () => {
-  await renderCamera();
+  await renderAdapter();
 
   expect(CameraFactory.createOrientationManager.mock.calls).toEqual([
     ['interface'],
@@ -70,7 +114,7 @@ test.each([
 ])(
   'gives the preview and the photo of the %s lens mirrorMode %s',
   async (lens, mirrorMode) => {
-    await renderCamera({ lens });
+    await renderAdapter({ lens });
 
     const [[connection]] = CameraFactory.session.configure.mock.lastCall;
     expect(connection.outputs).toMatchObject([{ mirrorMode }, { mirrorMode }]);

@@ -2,12 +2,14 @@ import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import StandInDateTimePicker from '../../../dev/components/DateTimePicker';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressButton } from '../../../test/interactions';
 import AppProviders from '../../components/launch/AppProviders';
 import AndroidDateTimePicker from '../DateTimePicker.android';
 import IosDateTimePicker from '../DateTimePicker.ios';
 
+jest.mock('../../../dev/components/dateTimePicker.css', () => ({}));
 jest.mock('../../hooks/useBackButton');
 jest.mock('../../utils/logError');
 jest.useFakeTimers();
@@ -28,32 +30,67 @@ async function renderPicker(Picker) {
       />
     </AppProviders>
   );
-  await renderAsync(createPicker());
+  // The stand-in's wheels set `scrollTop` on their DOM nodes.
+  await renderAsync(createPicker(), { createNodeMock: () => ({}) });
   return { ...handlers, rerender: () => screen.rerenderAsync(createPicker()) };
 }
 
-describe('on iOS', () => {
-  function turnWheels(date) {
+const getDialog = () => DateTimePickerAndroid.open.mock.lastCall[0];
+
+function fireDomEvent(props, ...eventArguments) {
+  fireEvent(screen.UNSAFE_getByProps(props), ...eventArguments);
+}
+
+const IOS_ADAPTER = {
+  Picker: IosDateTimePicker,
+  async confirmValue(date) {
     const [nativeView] = screen.UNSAFE_getByType(NativeDateTimePicker).children;
     fireEvent(nativeView, 'change', {
       nativeEvent: { timestamp: date.getTime() },
     });
-  }
-
-  test('confirms the selected value on Done', async () => {
-    const { onConfirm } = await renderPicker(IosDateTimePicker);
-
-    turnWheels(SELECTED_VALUE);
     await pressButton('Done');
+  },
+  dismissPicker: () => pressButton('Dismiss'),
+};
+
+const ANDROID_ADAPTER = {
+  Picker: AndroidDateTimePicker,
+  confirmValue: date => getDialog().onValueChange({ nativeEvent: {} }, date),
+  dismissPicker: () => getDialog().onDismiss(),
+};
+
+const STAND_IN = {
+  Picker: StandInDateTimePicker,
+  confirmValue(date) {
+    fireDomEvent({ label: 'Hour' }, 'change', date.getHours());
+    fireDomEvent({ label: 'Minute' }, 'change', date.getMinutes());
+    fireDomEvent({ children: 'Done' }, 'click');
+  },
+  dismissPicker: () => fireDomEvent({ children: 'Cancel' }, 'click'),
+};
+
+beforeEach(() => {
+  DateTimePickerAndroid.open = jest.fn();
+  DateTimePickerAndroid.dismiss = jest.fn();
+});
+
+describe.each([
+  ['iOS adapter', IOS_ADAPTER],
+  ['Android adapter', ANDROID_ADAPTER],
+  ['stand-in', STAND_IN],
+])('DateTimePicker contract: %s', (_name, driver) => {
+  test('confirms the selected value once', async () => {
+    const { onConfirm } = await renderPicker(driver.Picker);
+
+    await driver.confirmValue(SELECTED_VALUE);
 
     expect(onConfirm.mock.calls).toEqual([[SELECTED_VALUE]]);
   });
 
   test('confirms nothing when dismissed', async () => {
-    const { onConfirm, onDismiss } = await renderPicker(IosDateTimePicker);
+    const { onConfirm, onDismiss } = await renderPicker(driver.Picker);
 
-    turnWheels(SELECTED_VALUE);
-    await pressButton('Dismiss');
+    await driver.dismissPicker();
 
     expect(onDismiss).toHaveBeenCalledTimes(1);
     expect(onConfirm).not.toHaveBeenCalled();
@@ -61,21 +98,6 @@ describe('on iOS', () => {
 });
 
 describe('on Android', () => {
-  const getDialog = () => DateTimePickerAndroid.open.mock.lastCall[0];
-
-  beforeEach(() => {
-    DateTimePickerAndroid.open = jest.fn();
-    DateTimePickerAndroid.dismiss = jest.fn();
-  });
-
-  test("confirms the dialog's value", async () => {
-    const { onConfirm } = await renderPicker(AndroidDateTimePicker);
-
-    getDialog().onValueChange({ nativeEvent: {} }, SELECTED_VALUE);
-
-    expect(onConfirm).toHaveBeenCalledWith(SELECTED_VALUE);
-  });
-
   test('does not reopen the dialog on a render', async () => {
     const { rerender } = await renderPicker(AndroidDateTimePicker);
 

@@ -1,6 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
-import Pager from '../Pager';
+import StandInPager from '../../../dev/components/Pager';
+import NativePager from '../Pager';
+
+jest.mock('../../../dev/components/pager.css', () => ({}));
 
 const mockSetPage = jest.fn();
 
@@ -14,7 +17,7 @@ jest.mock('react-native-pager-view', () => {
   };
 });
 
-function renderPager(initialIndex) {
+function renderPager(initialIndex, Pager = NativePager) {
   const onPageChange = jest.fn();
   const createPager = pageIndex => (
     <Pager pageIndex={pageIndex} onPageChange={onPageChange}>
@@ -40,24 +43,50 @@ function swipeToPage(position) {
   emitEvent('pageSelected', { position });
 }
 
-test('opens at pageIndex', () => {
-  renderPager(2);
+const ADAPTER = {
+  Pager: NativePager,
+  swipeToSecondPage: () => swipeToPage(1),
+  getShownIndex: () =>
+    mockSetPage.mock.lastCall?.[0] ??
+    screen.getByTestId('pager').props.initialPage,
+};
 
-  expect(screen.getByTestId('pager')).toHaveProp('initialPage', 2);
-});
+const STAND_IN = {
+  Pager: StandInPager,
+  swipeToSecondPage() {
+    const pager = screen.UNSAFE_getByProps({ className: 'pager' });
+    fireEvent(pager, 'pointerDownCapture', { isPrimary: true, clientX: 300 });
+    fireEvent(pager, 'pointerUpCapture', { clientX: 100 });
+  },
+  getShownIndex: () =>
+    screen
+      .UNSAFE_getAllByProps({ className: 'pager-page' })
+      .findIndex(page => !page.props.inert),
+};
 
-test('reports a swipe', () => {
-  const { onPageChange } = renderPager(0);
+describe.each([
+  ['adapter', ADAPTER],
+  ['stand-in', STAND_IN],
+])('Pager contract: %s', (_name, driver) => {
+  test('opens at pageIndex', () => {
+    renderPager(2, driver.Pager);
 
-  swipeToPage(1);
+    expect(driver.getShownIndex()).toBe(2);
+  });
 
-  expect(onPageChange).toHaveBeenCalledWith(1);
-});
+  test('reports a swipe', () => {
+    const { onPageChange } = renderPager(0, driver.Pager);
 
-test('moves to a changed pageIndex', () => {
-  renderPager(0).setPageIndex(2);
+    driver.swipeToSecondPage();
 
-  expect(mockSetPage).toHaveBeenCalledWith(2);
+    expect(onPageChange.mock.calls).toEqual([[1]]);
+  });
+
+  test('moves to a changed pageIndex', () => {
+    renderPager(0, driver.Pager).setPageIndex(2);
+
+    expect(driver.getShownIndex()).toBe(2);
+  });
 });
 
 test('does not interrupt a swipe when pageIndex follows it', () => {

@@ -12,14 +12,87 @@ jest.mock('../../utils/logError');
 
 const { ReactNativeKCKeepAwake, RNHapticFeedback, RNSpeech } = NativeModules;
 
-test.each([
-  ['haptics', createHaptics],
-  ['speech', createSpeech],
-  ['wakeLock', createWakeLock],
-])('the %s stand-in has the methods of the adapter', (name, createAdapter) => {
-  const standIns = createRecordingServices({ activity: createControls() });
+const countCalls = nativeMethod => nativeMethod.mock.calls.length;
 
-  expect(Object.keys(standIns[name])).toEqual(Object.keys(createAdapter()));
+function setUpAdapters() {
+  return {
+    haptics: createHaptics(),
+    speech: createSpeech(),
+    wakeLock: createWakeLock(),
+    getEffects: () => ({
+      hapticCount: countCalls(RNHapticFeedback.trigger),
+      spokenTexts: RNSpeech.speakWithOptions.mock.calls.map(([text]) => text),
+      speechStopCount: countCalls(RNSpeech.stop),
+      lockCount: countCalls(ReactNativeKCKeepAwake.activate),
+      unlockCount: countCalls(ReactNativeKCKeepAwake.deactivate),
+    }),
+  };
+}
+
+function setUpStandIns() {
+  const activity = createControls({ calls: [] });
+  const listCalls = prefix =>
+    activity.getState().calls.filter(({ name }) => name.startsWith(prefix));
+  return {
+    ...createRecordingServices({ activity }),
+    getEffects: () => ({
+      hapticCount: listCalls('haptics').length,
+      spokenTexts: listCalls('speech.speak').map(({ text }) => text),
+      speechStopCount: listCalls('speech.stop').length,
+      lockCount: listCalls('wakeLock.acquire').length,
+      unlockCount: listCalls('wakeLock.release').length,
+    }),
+  };
+}
+
+describe.each([
+  ['adapters', setUpAdapters],
+  ['stand-ins', setUpStandIns],
+])('Haptics, speech and wake lock contract: %s', (_name, setUp) => {
+  test.each(['signalSelection', 'signalCountdown', 'signalSuccess'])(
+    '%s triggers one haptic',
+    methodName => {
+      const { haptics, getEffects } = setUp();
+
+      haptics[methodName]();
+
+      expect(getEffects().hapticCount).toBe(1);
+    },
+  );
+
+  test('speaks texts in order', () => {
+    const { speech, getEffects } = setUp();
+
+    speech.speak('2');
+    speech.speak('1');
+
+    expect(getEffects().spokenTexts).toEqual(['2', '1']);
+  });
+
+  test('stops speech', () => {
+    const { speech, getEffects } = setUp();
+
+    speech.stop();
+
+    expect(getEffects().speechStopCount).toBe(1);
+  });
+
+  test('keeps the screen on after acquire', () => {
+    const { wakeLock, getEffects } = setUp();
+
+    wakeLock.acquire();
+
+    expect(getEffects()).toMatchObject({ lockCount: 1, unlockCount: 0 });
+  });
+
+  test('lets the screen turn off after release', () => {
+    const { wakeLock, getEffects } = setUp();
+    wakeLock.acquire();
+
+    wakeLock.release();
+
+    expect(getEffects().unlockCount).toBe(1);
+  });
 });
 
 test.each([
@@ -63,13 +136,4 @@ test('keeps the screen on while one of two holders remains', () => {
 
   expect(ReactNativeKCKeepAwake.activate).toHaveBeenCalled();
   expect(ReactNativeKCKeepAwake.deactivate).not.toHaveBeenCalled();
-});
-
-test('lets the screen turn off after the last release', () => {
-  const wakeLock = createWakeLock();
-  wakeLock.acquire();
-
-  wakeLock.release();
-
-  expect(ReactNativeKCKeepAwake.deactivate).toHaveBeenCalledTimes(1);
 });
