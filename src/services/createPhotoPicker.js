@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { logError } from '../utils/logError';
 import { readExifDate } from '../utils/readExifDate';
 
 const UNLIMITED_SELECTION = 0;
@@ -10,9 +11,14 @@ const HEADER_BYTE_COUNT = 128 * 1024;
 export function createPhotoPicker({ files }) {
   // The library's own `timestamp` needs access to the whole photo library on iOS.
   async function readLocalDate(uri) {
-    return readExifDate(
-      await files.readTemporaryBytes(uri, 0, HEADER_BYTE_COUNT),
-    );
+    try {
+      const header = await files.readTemporaryBytes(uri, 0, HEADER_BYTE_COUNT);
+      return await readExifDate(header);
+    } catch (error) {
+      // A cloud photo that failed to download has a URI but no file. The import reports it.
+      logError('Failed to read a picked photo', error);
+      return null;
+    }
   }
 
   return {

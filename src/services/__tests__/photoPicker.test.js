@@ -7,6 +7,8 @@ import { writeContainerFile } from '../../../test/native/fileSystemModule';
 import { createFiles } from '../createFiles';
 import { createPhotoPicker } from '../createPhotoPicker';
 
+jest.mock('../../utils/logError');
+
 function createJpeg(exifTags) {
   const create = { width: 3, height: 4, channels: 3, background: 'black' };
   return sharp({ create }).withExif({ IFD2: exifTags }).jpeg().toBuffer();
@@ -94,4 +96,17 @@ test('rejects when the picker reports an error code', async () => {
   setResponse({ errorCode: 'others', errorMessage: 'Activity error' });
 
   await expect(photoPicker.pickPhotos()).rejects.toThrow('Activity error');
+});
+
+test('keeps the other photos when the library wrote no file for one', async () => {
+  const photoPicker = setUpAdapter([
+    await createJpeg({}),
+    await createJpeg({ DateTimeOriginal: '2024:03:09 23:30:00' }),
+  ]);
+  await createFiles().removeTemporary('file:///App%20Data/tmp/0.jpg');
+
+  expect(await photoPicker.pickPhotos()).toMatchObject([
+    { localDate: null },
+    { localDate: '2024-03-09' },
+  ]);
 });
