@@ -18,15 +18,15 @@ export default function MonthHeader({ month, onMonthChange }) {
   return (
     <View>
       <View style={styles.row}>
-        <Typography
-          role="heading"
-          aria-live="polite"
-          variant="subheading"
-          maxFontSizeMultiplier={1.5}
-          style={styles.title}
-        >
-          {formatDate(firstDate, 'monthYear')}
-        </Typography>
+        <View aria-live="polite" collapsable={false} style={styles.title}>
+          <Typography
+            role="heading"
+            variant="subheading"
+            maxFontSizeMultiplier={1.5}
+          >
+            {formatDate(firstDate, 'monthYear')}
+          </Typography>
+        </View>
         <IconButton
           icon="chevron-left"
           label="Previous month"

@@ -54,9 +54,12 @@ export default function Viewfinder({
           {status in FAILURE_MESSAGES ? (
             <Banner tone="error" message={FAILURE_MESSAGES[status]} />
           ) : (
-            <View style={[styles.hint, { backgroundColor: colors.photoScrim }]}>
+            <View
+              aria-live="polite"
+              collapsable={false}
+              style={[styles.hint, { backgroundColor: colors.photoScrim }]}
+            >
               <Typography
-                aria-live="polite"
                 variant="secondaryStrong"
                 color="onPhoto"
                 align="center"

@@ -20,6 +20,8 @@ export default function ModalLayer({ label, onDismiss, style, children }) {
       <KeyboardAvoidingView
         role="dialog"
         aria-modal
+        // The native View drops `aria-modal`, and VoiceOver needs this prop instead.
+        accessibilityViewIsModal
         aria-label={label}
         onAccessibilityEscape={onDismiss}
         behavior="padding"

@@ -15,7 +15,7 @@ export default function StatusMessage({
   return (
     <View style={styles.container}>
       {illustration}
-      <View aria-live="polite" style={styles.text}>
+      <View aria-live="polite" collapsable={false} style={styles.text}>
         <Typography role="heading" variant="heading" align="center">
           {title}
         </Typography>

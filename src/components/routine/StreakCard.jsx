@@ -27,7 +27,7 @@ export default function StreakCard() {
   return (
     <Card variant="hero" style={styles.card}>
       <Icon name="fire" size={44} color="heroAccent" />
-      <View aria-live="polite" style={styles.streak}>
+      <View aria-live="polite" collapsable={false} style={styles.streak}>
         <Typography variant="heading" color="onHero">
           {streak > 0 ? `${streak}-day streak` : 'Start a streak'}
         </Typography>

@@ -55,7 +55,7 @@ export default function AnalysisProgress({ scan }) {
         <PhotoStack photos={scan.photos} frontZone={activeZone ?? ZONES.at(-1)}>
           {phase === 'analysing' && <ScanLine />}
         </PhotoStack>
-        <View aria-live="polite" style={styles.text}>
+        <View aria-live="polite" collapsable={false} style={styles.text}>
           <Typography role="heading" variant="heading" align="center">
             {title}
           </Typography>
