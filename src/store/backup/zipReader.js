@@ -7,6 +7,7 @@
 import { buf as calculateCrc } from 'crc-32';
 import { inflateSync, strFromU8 } from 'fflate';
 import { assertByteCount, BackupError, MAX_ENTRY_BYTE_COUNT } from './format';
+import { applyZip64Fields, readZip64DirectoryRange } from './zip64';
 
 const LOCAL_HEADER_SIGNATURE = 'PK\x03\x04';
 const END_RECORD_SIGNATURE = 'PK\x05\x06';
@@ -63,9 +64,10 @@ export async function listZipEntries(files, { uri, byteCount }) {
     );
   }
 
-  const endRecord = createView(tail, endRecordOffset);
-  const directoryLength = endRecord.getUint32(12, true);
-  const directoryOffset = endRecord.getUint32(16, true);
+  const { directoryLength, directoryOffset } = readDirectoryRange(
+    createView(tail),
+    endRecordOffset,
+  );
   assertByteCount(
     'The central directory',
     directoryLength,
@@ -79,6 +81,15 @@ export async function listZipEntries(files, { uri, byteCount }) {
   return parseContent('central directory', () => parseDirectory(directory));
 }
 
+function readDirectoryRange(tail, endRecordOffset) {
+  return (
+    readZip64DirectoryRange(tail, endRecordOffset) ?? {
+      directoryLength: tail.getUint32(endRecordOffset + 12, true),
+      directoryOffset: tail.getUint32(endRecordOffset + 16, true),
+    }
+  );
+}
+
 function parseDirectory(directory) {
   const entries = [];
   let offset = 0;
@@ -88,7 +99,7 @@ function parseDirectory(directory) {
     const nameEnd = nameStart + header.getUint16(28, true);
     const extraFieldLength = header.getUint16(30, true);
     const commentLength = header.getUint16(32, true);
-    entries.push({
+    const entry = {
       // Windows PowerShell separates directories with a backslash.
       name: decodeLatin1(directory.subarray(nameStart, nameEnd)).replaceAll(
         '\\',
@@ -100,7 +111,8 @@ function parseDirectory(directory) {
       compressedByteCount: header.getUint32(20, true),
       byteCount: header.getUint32(24, true),
       headerOffset: header.getUint32(42, true),
-    });
+    };
+    entries.push(applyZip64Fields(entry, createView(directory, nameEnd)));
     offset = nameEnd + extraFieldLength + commentLength;
   }
   return entries;

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { unzipSync, zipSync } from 'fflate';
 import {
   createBackupBytes,
@@ -59,6 +60,15 @@ test('accepts uncompressed entries', async () => {
   const bytes = zipSync(unzipSync(backupBytes), { level: 0 });
 
   expect((await stageBytes(bytes)).history.scans).toEqual([scan]);
+});
+
+// The fixture is backup-v1.zip, extracted and zipped again with `zip -r -fz`.
+test('accepts a Zip64 archive', async () => {
+  const bytes = readFileSync('test/fixtures/backup-v1-zip64.zip');
+
+  expect((await stageBytes(bytes)).history.scans).toMatchObject([
+    { note: 'First scan' },
+  ]);
 });
 
 test('rejects a file that is not a ZIP archive as foreign', async () => {
