@@ -50,20 +50,18 @@ export const exportBackup =
 export const restoreBackup =
   (manifest, onProgress) =>
   async (dispatch, getState, { files }) => {
-    await installStagedFiles(files, manifest, onProgress);
-    await dispatch(replaceHistory(manifest.history));
+    try {
+      await installStagedFiles(files, manifest, onProgress);
+      await dispatch(replaceHistory(manifest.history));
+    } finally {
+      await dispatch(removeUnusedFiles());
+    }
     dispatch(
       backupRecorded({
         localDate: manifest.localDate,
         scanCount: selectCompleteScanCount(getState()),
       }),
     );
-    try {
-      await removeStagedFiles(files);
-      await removeUnreferencedFiles(files, manifest.history);
-    } catch (error) {
-      logError('Failed to remove the files of the replaced history', error);
-    }
     if (!selectIsOnboarded(getState())) {
       dispatch(skipOnboarding(manifest));
     }
@@ -79,6 +77,18 @@ const replaceHistory = history => async (dispatch, getState) => {
     throw error;
   }
 };
+
+/** Removes the old history's files after a restore, or the backup's after a failed one. */
+const removeUnusedFiles =
+  () =>
+  async (_dispatch, getState, { files }) => {
+    try {
+      await removeStagedFiles(files);
+      await removeUnreferencedFiles(files, selectHistory(getState()));
+    } catch (error) {
+      logError('Failed to remove unreferenced files after a restore', error);
+    }
+  };
 
 function convertToSlices(history) {
   return {

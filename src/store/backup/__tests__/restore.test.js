@@ -14,7 +14,10 @@ import {
 import { selectAccess } from '../../selectors/access';
 import { selectHistory } from '../../selectors/backup';
 import { selectAllScans } from '../../slices/scansSlice';
+import { connectionChanged } from '../../slices/sessionSlice';
 import { restoreBackup } from '../../thunks/backup';
+import { deleteScan } from '../../thunks/capture';
+import { syncWithServer } from '../../thunks/lifecycle';
 import { stageBackup } from '../staging';
 
 const backedUpScan = createScan({
@@ -128,7 +131,43 @@ describe.each([
       true,
     );
   });
+
+  test('no photo of the backup is among the old ones', async () => {
+    expect(await app.services.files.listPaths('photos')).toHaveLength(3);
+  });
 });
+
+test('a deletion that is still queued spares the restored photos', async () => {
+  const app = await setUpStore({
+    scans: [backedUpScan],
+    session: { isOnline: false },
+  });
+  await app.store.dispatch(deleteScan(backedUpScan.id));
+  await restoreBackedUpScan(app);
+
+  app.store.dispatch(connectionChanged(true));
+  await app.store.dispatch(syncWithServer());
+
+  expect(await app.services.files.listPaths('photos')).toHaveLength(3);
+});
+
+test.each(['upload', 'analyse'])(
+  'a late %s response does not change the restored scans',
+  async operation => {
+    const app = await setUpStore({
+      scans: [createScan({ status: 'pending' })],
+    });
+    const pause = app.server.pauseOperation(operation);
+    const sync = app.store.dispatch(syncWithServer());
+    await pause.received;
+    await restoreBackedUpScan(app);
+
+    pause.resume();
+    await sync;
+
+    expect(selectAllScans(app.store.getState())).toEqual([backedUpScan]);
+  },
+);
 
 test('opens the version 1 fixture', async () => {
   const app = await setUpStore();
