@@ -98,6 +98,27 @@ test('imports the other photos when one is unreadable', async () => {
   ]);
 });
 
+describe('when the state cannot be written', () => {
+  let app;
+
+  beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    app = await pickPhotos('2026-03-14');
+    await chooseCrownForAll();
+    app.services.stateStorage.setMany.mockRejectedValue(new Error('ENOSPC'));
+    await pressButton('Import 1 photo');
+    await screen.findByText(/The photos still listed weren’t imported/);
+  });
+
+  test('adds no photo to the history', () => {
+    expect(selectAllImportedPhotos(app.store.getState())).toEqual([]);
+  });
+
+  test('leaves no file', () => {
+    expect(app.services.files.contents.size).toBe(0);
+  });
+});
+
 test('asks before discarding picked photos', async () => {
   await pickPhotos('2026-03-14');
 
