@@ -1,9 +1,11 @@
 import { greatest } from 'd3-array';
 import upperFirst from 'lodash/upperFirst';
+import { countDaysBetween } from '../domain/dates';
 import { ZONES } from '../domain/zones';
 import { formatCount, formatDateInContext, formatList } from '../utils/format';
 
 const DEFAULT_PHOTO_ZONE = 'crown';
+const MAX_RECENT_SCAN_AGE_DAYS = 28;
 const DIRECTION_WORDS = { higher: 'up', lower: 'down' };
 
 function formatPoints({ meanDelta }) {
@@ -32,10 +34,7 @@ export function describeUnchangedZones(zones) {
   return `No clear change at your ${formatList(unchangedZones)}.`;
 }
 
-function describePeriod([firstScan], today) {
-  if (!firstScan) {
-    return 'Long-term trend';
-  }
+function describePeriodStart(firstScan, today) {
   if (firstScan.isBaseline) {
     return 'Since your baseline';
   }
@@ -46,6 +45,18 @@ function describePeriod([firstScan], today) {
     return 'Since scoring was updated';
   }
   return `Since ${formatDateInContext(firstScan.localDate, today)}`;
+}
+
+/** An answer from old scans names its end, so that it is not read as describing today. */
+function describePeriod({ scans, zones }, today) {
+  if (scans.length === 0) {
+    return 'Long-term trend';
+  }
+  const start = describePeriodStart(scans[0], today);
+  const endDate = scans.at(-1).localDate;
+  return zones && countDaysBetween(endDate, today) > MAX_RECENT_SCAN_AGE_DAYS
+    ? `${start}, up to ${formatDateInContext(endDate, today, 'shortDayMonth')}`
+    : start;
 }
 
 function describeMissingScans({ remainingScanCount, hasEarlierScans }) {
@@ -137,7 +148,7 @@ function findPhotoZone({ zones }) {
  */
 export function describeLongTermChange(change, today) {
   return {
-    period: describePeriod(change.scans, today),
+    period: describePeriod(change, today),
     photoZone: findPhotoZone(change),
     ...(change.zones
       ? describeMeasuredChange(change)

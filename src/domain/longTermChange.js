@@ -1,6 +1,6 @@
-import { mean } from 'd3-array';
+import { max, mean } from 'd3-array';
 import clamp from 'lodash/clamp';
-import { countDaysBetween, DAYS_PER_WEEK } from './dates';
+import { addDays, countDaysBetween, DAYS_PER_WEEK } from './dates';
 import { filterByRange } from './periods';
 import {
   calculateNoiseDeviation,
@@ -71,16 +71,30 @@ export function measureZoneChange(weeklyScores) {
   return { direction: meanDelta > 0 ? 'higher' : 'lower', meanDelta };
 }
 
-function countRemainingScans(scans, weekCount) {
-  // Without a scan, the next one only starts the span.
-  const spanDays =
-    scans.length === 0
-      ? -DAYS_PER_WEEK
-      : countDaysBetween(scans[0].localDate, scans.at(-1).localDate);
-  const missingSpanWeeks = Math.ceil(
-    (MIN_SPAN_DAYS - spanDays) / DAYS_PER_WEEK,
+function hasEnoughScans(scans) {
+  return (
+    groupByWeek(scans).length >= MIN_WEEK_COUNT &&
+    countDaysBetween(scans[0].localDate, scans.at(-1).localDate) >=
+      MIN_SPAN_DAYS
   );
-  return Math.max(MIN_WEEK_COUNT - weekCount, missingSpanWeeks, 0);
+}
+
+/** Adds weekly scans from `nextDate` until there are enough. Old ones can leave `range` meanwhile. */
+function countRemainingScans(scans, range, nextDate) {
+  const projectedScans = [...scans];
+  for (let scanCount = 1; ; scanCount += 1) {
+    const localDate = addDays(nextDate, (scanCount - 1) * DAYS_PER_WEEK);
+    projectedScans.push({ localDate });
+    if (hasEnoughScans(filterByRange(projectedScans, range, localDate))) {
+      return scanCount;
+    }
+  }
+}
+
+function getNextWeeklyDate(latestScan, today) {
+  return latestScan
+    ? max([addDays(latestScan.localDate, DAYS_PER_WEEK), today])
+    : today;
 }
 
 function hasRecentTreatmentStart(treatmentEvents, localDate) {
@@ -109,14 +123,16 @@ export function assessLongTermChange({
   const trendScans = listTrendScans(scoredScans);
   const scans = filterByRange(trendScans, range, today);
   const weeks = groupByWeek(scans);
-  const remainingScanCount = countRemainingScans(scans, weeks.length);
-  const isMeasurable = remainingScanCount === 0;
+  const isMeasurable = hasEnoughScans(scans);
+  const nextDate = getNextWeeklyDate(scoredScans.at(-1), today);
 
   return {
     scans,
     hasEarlierScans: scans.length < trendScans.length,
     weekCount: weeks.length,
-    remainingScanCount,
+    remainingScanCount: isMeasurable
+      ? 0
+      : countRemainingScans(scans, range, nextDate),
     zones: isMeasurable
       ? mapZones(zone => measureZoneChange(listWeeklyScores(weeks, zone)))
       : null,

@@ -87,5 +87,16 @@ test.each([
   ['Since scoring was updated', { hasModelChanged: true }],
   ['Since 9 October 2026', { localDate: '2026-10-09' }],
 ])('names the period "%s"', (period, firstScan) => {
-  expect(describeChange({}, { scans: [firstScan] }).period).toBe(period);
+  const scans = [firstScan, { localDate: TODAY }];
+
+  expect(describeChange({}, { scans }).period).toBe(period);
+});
+
+test.each([
+  ['2026-12-11', 'Since your baseline'],
+  ['2026-12-10', 'Since your baseline, up to 10 Dec 2026'],
+])('with a latest scan on %s, names the period "%s"', (localDate, period) => {
+  const scans = [{ isBaseline: true }, { localDate }];
+
+  expect(describeChange({}, { scans }).period).toBe(period);
 });

@@ -94,6 +94,18 @@ describe('too early to tell', () => {
     });
   });
 
+  test('counts the time since an old scan towards the span', () => {
+    const scans = [createScan({ localDate: '2026-06-05' })];
+
+    expect(assessScans(scans).remainingScanCount).toBe(7);
+  });
+
+  test('does not count on scans that are about to leave the range', () => {
+    const scans = keepWeeks(14, [0, 1, 2, 3, 4, 5]);
+
+    expect(assessScans(scans, { range: '3m' }).remainingScanCount).toBe(13);
+  });
+
   test('answers with 8 scanned weeks that span 12', () => {
     const scans = keepWeeks(13, [0, 1, 2, 3, 9, 10, 11, 12]);
 
