@@ -36,6 +36,16 @@ function markPending(scan) {
   scan.failure = null;
 }
 
+/** Without the marker, the trend would compare two hairstyles again. */
+function moveHairstyleStartToNextScan({ ids, entities }, scanId) {
+  const nextScanId = ids
+    .slice(ids.indexOf(scanId) + 1)
+    .find(id => entities[id].status === 'complete');
+  if (nextScanId) {
+    entities[nextScanId].startsHairstyle = true;
+  }
+}
+
 const scansSlice = createSlice({
   name: 'scans',
   initialState: scansAdapter.getInitialState(),
@@ -105,6 +115,9 @@ const scansSlice = createSlice({
       Object.assign(scan, annotations);
     }),
     scanDeleted(state, { payload: { scanId } }) {
+      if (state.entities[scanId]?.startsHairstyle) {
+        moveHairstyleStartToNextScan(state, scanId);
+      }
       scansAdapter.removeOne(state, scanId);
     },
   },

@@ -1,4 +1,5 @@
 import { createScan } from '../../../../test/factories';
+import { createWeeklyScans } from '../../../../test/historyFactories';
 import { relaunchStore, setUpStore } from '../../../../test/launchStore';
 import { selectNeedsSync } from '../../selectors/sync';
 import { selectAllScans } from '../../slices/scansSlice';
@@ -82,4 +83,18 @@ test('leaves nothing on the server when an upload was in flight', async () => {
   await sync;
 
   expect(server.photos).toEqual([]);
+});
+
+test('the next scan starts the hairstyle of a deleted scan', async () => {
+  const { store } = await setUpStore({
+    scans: createWeeklyScans(4, index => ({ startsHairstyle: index === 1 })),
+  });
+
+  await store.dispatch(deleteScan('scan-2'));
+
+  expect(selectAllScans(store.getState())).toMatchObject([
+    { id: 'scan-1', startsHairstyle: false },
+    { id: 'scan-3', startsHairstyle: true },
+    { id: 'scan-4', startsHairstyle: false },
+  ]);
 });
