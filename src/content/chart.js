@@ -1,7 +1,7 @@
 import { formatCount, formatDate } from '../utils/format';
 import { ZONE_LABELS } from './labels';
 
-const EVENT_LABELS = {
+export const EVENT_LABELS = {
   started: 'Started',
   stopped: 'Stopped',
   hairstyle: 'New hairstyle',

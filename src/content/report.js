@@ -18,6 +18,12 @@ export const REPORT_METHOD = [
 export const REPORT_DISCLAIMER =
   'Whorl is a wellness tool, not a medical device. Scores are estimates for information only and have not been validated against clinical measurements of change. This report gives no diagnosis or treatment advice.';
 
+/** Why a zone's first score cannot be compared with its latest, by the caveat of `compareEntries`. */
+export const FIRST_SCORE_CAVEATS = {
+  hairstyle: 'old hairstyle',
+  model: 'old scoring',
+};
+
 export const REPORT_FAILURES = {
   creation: {
     title: 'The report couldn’t be created',
@@ -35,6 +41,6 @@ export function formatDateSpan(firstDate, lastDate) {
 }
 
 /** `17 Jul 2026 to 8 Jan 2027 · 26 scans`. */
-export function describeReportScope({ firstPhotoDate, today, scanCount }) {
-  return `${formatDateSpan(firstPhotoDate, today)} · ${formatCount(scanCount, 'scan')}`;
+export function describeReportScope({ firstPhotoDate, today, scans }) {
+  return `${formatDateSpan(firstPhotoDate, today)} · ${formatCount(scans.length, 'scan')}`;
 }

@@ -42,7 +42,7 @@ function describeWeekdays(weekdays) {
   );
 }
 
-function describeSchedule({ weekdays, dosesPerDay }) {
+export function describeSchedule({ weekdays, dosesPerDay }) {
   if (dosesPerDay === 1) {
     return describeWeekdays(weekdays);
   }

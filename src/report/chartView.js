@@ -1,5 +1,5 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
-import { describeEvent } from '../content/chart';
+import { EVENT_LABELS } from '../content/chart';
 import { ZONE_LABELS } from '../content/labels';
 import { ZONES } from '../domain/zones';
 import { buildDotPaths, layOutChart } from '../utils/chartLayout';
@@ -34,7 +34,11 @@ export function buildChartView(chartData) {
 
   const markerKey = markers
     .flatMap(({ number, events }) =>
-      events.map(event => ({ number, text: describeEvent(event) })),
+      events.map(({ type, name }) => ({
+        number,
+        label: EVENT_LABELS[type],
+        name,
+      })),
     )
     .slice(0, MAX_MARKER_KEY_LENGTH);
 

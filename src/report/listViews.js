@@ -1,10 +1,11 @@
 import { formatDateSpan } from '../content/report';
 import {
-  describeTreatment,
+  describeSchedule,
   joinDetails,
   TREATMENT_KIND_DETAILS,
 } from '../content/routine';
 import { calculateCourseAdherence } from '../domain/report';
+import { getChosenSchedule } from '../domain/treatmentSchedule';
 import { formatCount, formatDate } from '../utils/format';
 
 // The second page has room for this many rows beside the method.
@@ -62,10 +63,9 @@ function buildTreatmentRow(course, report) {
   const { treatment, events, stopDate } = course;
   return {
     name: treatment.name,
-    details: joinDetails([
-      TREATMENT_KIND_DETAILS[treatment.kind].label,
-      describeTreatment(treatment),
-    ]),
+    kind: TREATMENT_KIND_DETAILS[treatment.kind].label,
+    doseNote: treatment.doseNote,
+    schedule: describeSchedule(getChosenSchedule(treatment)),
     dates: stopDate
       ? formatDateSpan(treatment.startDate, stopDate)
       : `Since ${formatShortDate(treatment.startDate)}`,
@@ -92,7 +92,8 @@ export function buildListViews(report) {
     notes: {
       rows: notedScans.slice(0, noteCount).map(({ localDate, note }) => ({
         date: formatShortDate(localDate),
-        note,
+        // A row has room for three lines, so a separator marks each line break.
+        note: joinDetails(note.split(/\s*\n\s*/)),
       })),
       notice:
         noteCount < notedScans.length

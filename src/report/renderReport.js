@@ -6,9 +6,12 @@ import {
 } from '../content/longTermChange';
 import {
   describeReportScope,
+  FIRST_SCORE_CAVEATS,
+  formatDateSpan,
   REPORT_DISCLAIMER,
   REPORT_METHOD,
 } from '../content/report';
+import { compareEntries } from '../domain/photoHistory';
 import { ZONES } from '../domain/zones';
 import { LOGO } from '../theme/logo';
 import { formatDate } from '../utils/format';
@@ -27,14 +30,29 @@ async function buildPhotoView({ photo, localDate, scan, score }, files) {
   };
 }
 
-async function buildZoneView(zone, { entriesByZone, change }, files) {
+async function buildZoneView(zone, { entriesByZone, change, scans }, files) {
+  const entries = entriesByZone[zone];
+  const photos = await Promise.all(
+    entries.map(entry => buildPhotoView(entry, files)),
+  );
+  if (entries.length === 2) {
+    const { caveat } = compareEntries(entries[0], entries[1], scans);
+    photos[0].caveat = FIRST_SCORE_CAVEATS[caveat];
+  }
   return {
     zone,
     label: ZONE_LABELS[zone],
     zoneChange: change.zones && describeZoneChange(change.zones[zone]),
-    photos: await Promise.all(
-      entriesByZone[zone].map(entry => buildPhotoView(entry, files)),
-    ),
+    photos,
+  };
+}
+
+function buildAnswerView({ change, today }) {
+  const { scans, zones } = change;
+  return {
+    ...describeLongTermChange(change, today),
+    dateSpan:
+      zones && formatDateSpan(scans[0].localDate, scans.at(-1).localDate),
   };
 }
 
@@ -48,7 +66,7 @@ export async function renderReport(report, files) {
     styles: REPORT_STYLES,
     logo: LOGO,
     scope: describeReportScope(report),
-    answer: describeLongTermChange(report.change, report.today),
+    answer: buildAnswerView(report),
     zones: await Promise.all(
       ZONES.map(zone => buildZoneView(zone, report, files)),
     ),

@@ -1,4 +1,5 @@
 // Mustache escapes `{{value}}`. `{{{value}}}` is not escaped, so it never holds a user's text.
+// `<bdi>` keeps right-to-left text from reordering the numbers beside it.
 
 const header = `
 <header>
@@ -21,7 +22,7 @@ const zoneColumn = `
   <figure>
     {{#base64}}<img class="photo {{#isImported}}imported{{/isImported}}" alt="" src="data:image/jpeg;base64,{{{base64}}}">{{/base64}}
     {{^base64}}<div class="photo placeholder">Photo not found</div>{{/base64}}
-    <figcaption><b>{{date}}</b> <span>{{detail}}</span></figcaption>
+    <figcaption><b>{{date}}</b> <span>{{detail}}{{#caveat}}, {{.}}{{/caveat}}</span></figcaption>
   </figure>
   {{/photos}}
   {{^photos}}<div class="photo placeholder">No photo in this period</div>{{/photos}}
@@ -58,7 +59,7 @@ const chartSection = `
   {{#scoreLabels}}<text class="score {{zone}}" x="{{x}}" y="{{y}}" dy="4">{{score}}</text>{{/scoreLabels}}
 </svg>
 <div class="marker-key">
-  {{#markerKey}}<p><b>{{number}}</b> {{text}}</p>{{/markerKey}}
+  {{#markerKey}}<p><b>{{number}}</b> {{label}} <bdi>{{name}}</bdi></p>{{/markerKey}}
   {{#unlistedEventCount}}<p>and {{.}} more, not listed here</p>{{/unlistedEventCount}}
 </div>`;
 
@@ -69,7 +70,7 @@ const treatmentSection = `
   <tr><th class="name">Treatment</th><th class="dates">Dates</th><th>Adherence</th></tr>
   {{#rows}}
   <tr>
-    <td><b>{{name}}</b><p>{{details}}</p></td>
+    <td><b><bdi>{{name}}</bdi></b><p>{{kind}} · {{#doseNote}}<bdi>{{.}}</bdi> · {{/doseNote}}{{schedule}}</p></td>
     <td><b>{{dates}}</b><p>{{pauses}}</p></td>
     <td><b>{{adherence}}</b><p>{{adherencePeriod}}</p></td>
   </tr>
@@ -105,7 +106,7 @@ export const REPORT_TEMPLATE = `<!DOCTYPE html>
     {{> header}}
     <div class="answer">
       <h4>{{answer.period}}</h4>
-      <h2>{{answer.headline}}</h2>
+      <h2>{{answer.headline}} <small>{{answer.dateSpan}}</small></h2>
       <p>{{answer.sentence}}</p>
     </div>
     <div class="zones">{{#zones}}{{> zoneColumn}}{{/zones}}</div>

@@ -70,6 +70,17 @@ describe('photos', () => {
     expect(listEmbeddedPhotos(html)).toEqual(['scan-1', 'scan-2']);
   });
 
+  test.each([
+    ['old hairstyle', { startsHairstyle: true }],
+    ['old scoring', { modelVersion: 'next' }],
+  ])('marks a first score from an %s', async (caveat, latestScan) => {
+    const html = await renderHtml({
+      scans: createCrownHistory([62, 42], { 1: latestScan }),
+    });
+
+    expect(html).toContain(`Score 62, ${caveat}`);
+  });
+
   test('says when a file is missing', async () => {
     expect(await renderHtml()).toContain('Photo not found');
   });
@@ -180,4 +191,30 @@ test.each([
 
   expect(html).toContain('&lt;i&gt;&amp;{{x}}');
   expect(html).not.toContain('<i>');
+});
+
+test('states the dates of the scans behind the answer', async () => {
+  const html = await renderHtml({
+    scans: createWeeklyScans(20, index => ({ startsHairstyle: index === 6 })),
+  });
+
+  expect(html).toContain(
+    'No clear change <small>9 Oct 2026 to 8 Jan 2027</small>',
+  );
+});
+
+test('isolates a right-to-left dose note from the frequency', async () => {
+  const html = await renderHtml({
+    treatments: [createTreatment({ doseNote: 'טיפות', dosesPerDay: 3 })],
+  });
+
+  expect(html).toContain('<bdi>טיפות</bdi> · 3 times a day');
+});
+
+test('separates the lines of a note', async () => {
+  const html = await renderHtml({
+    scans: createWeeklyScans(1, () => ({ note: 'Tablets: 1\n\n5 days ill' })),
+  });
+
+  expect(html).toContain('Tablets: 1 · 5 days ill');
 });

@@ -36,7 +36,7 @@ export const selectReport = createSelector(
         [...scans, ...importedPhotos],
         item => item.localDate,
       ),
-      scanCount: scans.length,
+      scans,
       hasEarlierImports: importedPhotos.length < allImportedPhotos.length,
       change,
       chartData,
