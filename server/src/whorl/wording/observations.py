@@ -45,7 +45,7 @@ def write_observations(zone: Zone, measurement: Measurement) -> list[str]:
         observations = [
             _describe_regions(zone, measurement.regional_coverage),
             _describe_sides(measurement.regional_coverage),
-            _describe_conditions(measurement.conditions) or "Light, focus and framing look good.",
+            _describe_conditions(measurement.conditions),
         ]
     return [check_wording(text) for text in observations if text is not None]
 

@@ -10,8 +10,8 @@ TREND_THRESHOLD = 3
 LARGE_DELTA = 10
 
 BASELINE_SENTENCES = (
-    "These scores show how much of each area your hair covers in these photos.",
-    "They are a starting point for later scans, and real change usually takes months to show.",
+    "These scores show how much of each area your hair covers.",
+    "Later scans are compared with them.",
 )
 NEW_MODEL_SENTENCES = (
     "The way Whorl measures photos has been updated since your last scan, "
@@ -48,39 +48,33 @@ def write_default_summary(facts: SummaryFacts) -> str:
     if facts.has_model_changed:
         sentences = list(NEW_MODEL_SENTENCES)
     elif facts.deltas:
-        sentences = [_describe_changes(facts.deltas), _describe_significance(facts.deltas)]
+        sentences = _describe_changes(facts.deltas)
     else:
         sentences = list(BASELINE_SENTENCES)
     if facts.less_reliable_zones:
         sentences.append(f"This time, {_name_scores(facts.less_reliable_zones)} less reliable.")
+    elif _is_unusual_change(facts.deltas):
+        sentences.append("A haircut, wet hair or different light can cause a change like this.")
     return check_wording(" ".join(sentences))
 
 
-def _describe_changes(deltas: dict[Zone, int]) -> str:
+def _describe_changes(deltas: dict[Zone, int]) -> list[str]:
     steady_zones = [zone for zone, delta in deltas.items() if classify_trend(delta) is Trend.STEADY]
     clauses = [
         f"{_name_scores([zone])} {'up' if delta > 0 else 'down'} {abs(delta)} points"
         for zone, delta in deltas.items()
         if zone not in steady_zones
     ]
+    sentences = [f"Since your last scan, {_join_phrases(clauses or ['little has changed'])}."]
     if steady_zones:
-        clauses.append(f"{_name_scores(steady_zones)} holding steady")
-    return f"Since your last scan, {_join_phrases(clauses)}."
+        sentences.append(f"{_name_scores(steady_zones).capitalize()} holding steady.")
+    return sentences
 
 
-def _describe_significance(deltas: dict[Zone, int]) -> str:
-    largest_delta = max(abs(delta) for delta in deltas.values())
-    if largest_delta < TREND_THRESHOLD:
-        return "Hair changes slowly, so it usually takes months for a difference to show."
-    if largest_delta < LARGE_DELTA:
-        return (
-            "Light and styling can move a single scan by a few points, "
-            "so the pattern over several months says more."
-        )
-    return (
-        "A haircut, wet hair or different light can cause a change this size, "
-        "so see whether your next scans agree."
-    )
+def _is_unusual_change(deltas: dict[Zone, int]) -> bool:
+    """Whether one zone moved by `LARGE_DELTA` or more, or every zone moved at once."""
+    magnitudes = [abs(deltas.get(zone, 0)) for zone in Zone]
+    return max(magnitudes) >= LARGE_DELTA or min(magnitudes) >= TREND_THRESHOLD
 
 
 def _name_scores(zones: list[Zone]) -> str:
