@@ -1,7 +1,5 @@
 import { contours } from 'd3-contour';
 
-const MIN_ZONE_WEIGHT = 50;
-
 /** Percentages of visible scalp. Each contour lies inside the one before it. */
 export const SCALP_THRESHOLDS = [25, 35, 45, 55, 65, 75, 85];
 
@@ -13,12 +11,10 @@ export const SCALP_THRESHOLDS = [25, 35, 45, 55, 65, 75, 85];
  */
 export function traceCoverageContours(coverageMap) {
   const scalpPercentages = coverageMap.coverage.map(coverage => 100 - coverage);
+  // The score is a weighted mean, so a zone is measured even when all its weights are low.
+  const minZoneWeight = Math.max(...coverageMap.zoneWeights) / 2;
   return {
-    zoneRings: traceRings(
-      coverageMap,
-      coverageMap.zoneWeights,
-      MIN_ZONE_WEIGHT,
-    ),
+    zoneRings: traceRings(coverageMap, coverageMap.zoneWeights, minZoneWeight),
     scalpRingsByThreshold: SCALP_THRESHOLDS.map(threshold =>
       traceRings(coverageMap, scalpPercentages, threshold),
     ),

@@ -9,13 +9,13 @@ function createGrid(centreValue, edgeValue) {
   );
 }
 
-function traceContours(centreCoverage) {
+function traceContours(centreCoverage, centreWeight = 100) {
   return traceCoverageContours({
     boundingBox: { x: 0.5, y: 0, width: 0.5, height: 1 },
     columnCount: 4,
     rowCount: 4,
     coverage: createGrid(centreCoverage, 100),
-    zoneWeights: createGrid(100, 0),
+    zoneWeights: createGrid(centreWeight, 0),
   });
 }
 
@@ -24,6 +24,12 @@ test('outlines the zone in fractions of the photo', () => {
 
   expect(extent(ring, ([x]) => x)).toEqual([0.625, 0.875]);
   expect(extent(ring, ([, y]) => y)).toEqual([0.25, 0.75]);
+});
+
+test('outlines a zone whose weights are all low', () => {
+  const [ring] = traceContours(100, 30).zoneRings;
+
+  expect(extent(ring, ([x]) => x)).toEqual([0.625, 0.875]);
 });
 
 test('traces no scalp under full coverage', () => {
