@@ -21,6 +21,11 @@ export const analysisSchema = zAnalysisResponse.extend({
     .refine(hasEveryZone, 'Expected one analysis for each zone'),
 });
 
+// A reason that a newer server adds must still lead to a retake.
+const errorSchema = zErrorResponse.extend({
+  rejectionReason: z.string().nullish(),
+});
+
 export function parseResponse(schema, { data, status }) {
   const result = schema.safeParse(data);
   if (!result.success) {
@@ -45,7 +50,7 @@ export function assertNoContent({ status }) {
 export function createResponseError({ data, headers, status }) {
   const message = `Request failed with status ${status}`;
   // A proxy's error page has no error body.
-  const body = zErrorResponse.safeParse(data).data;
+  const body = errorSchema.safeParse(data).data;
   if (body?.code === 'photo_unusable' && body.zone) {
     const { zone, rejectionReason } = body;
     return new ApiError(body.code, message, { status, zone, rejectionReason });

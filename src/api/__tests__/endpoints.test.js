@@ -119,6 +119,19 @@ describe('a failure', () => {
     ).rejects.toMatchObject({ reason });
   });
 
+  test('with an unknown rejection reason still names the unusable photo', async () => {
+    const response = createErrorResponse(422, {
+      code: 'photo_unusable',
+      zone: 'crown',
+      rejectionReason: 'wet_hair',
+    });
+
+    await expect(analyseWithResponse(response)).rejects.toMatchObject({
+      reason: 'photo_unusable',
+      zone: 'crown',
+    });
+  });
+
   test('with the error page of a proxy is a server error', async () => {
     const response = { status: 502, data: '<h1>Bad Gateway</h1>' };
 
