@@ -30,9 +30,11 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
+    // Below the shutter's position, so that a second tap on it decides nothing.
+    alignContent: 'flex-end',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
   },
   button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.md },
 });

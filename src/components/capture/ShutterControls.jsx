@@ -85,7 +85,7 @@ export default function ShutterControls({
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, justifyContent: 'space-evenly' },
+  area: { flex: 1, gap: spacing.lg },
   buttons: {
     flexDirection: 'row',
     alignItems: 'center',
