@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { OVERLAY_LABELS } from '../../content/capture';
-import { selectScoredScans } from '../../store/selectors/scans';
+import { selectHasScanAfterBaseline } from '../../store/selectors/scans';
 import {
   selectSettings,
   settingsChanged,
@@ -18,7 +18,7 @@ export const DEFAULT_OVERLAY_PERCENT = 35;
 export default function OverlayControls({ onOpacityChange }) {
   const dispatch = useDispatch();
   const { overlaySource } = useSelector(selectSettings);
-  const hasTwoSources = useSelector(selectScoredScans).length > 1;
+  const hasTwoSources = useSelector(selectHasScanAfterBaseline);
   const otherSource = overlaySource === 'previous' ? 'baseline' : 'previous';
 
   return (

@@ -68,6 +68,18 @@ export const selectScansByDate = createSelector(
   },
 );
 
+/** Counts a scan that has every photo, with or without scores. */
+export function selectHasScanAfterBaseline(state) {
+  const baselineScan = selectBaselineScan(state);
+  return (
+    baselineScan !== null &&
+    selectAllScans(state).some(
+      scan =>
+        scan.status !== 'capturing' && scan.takenAt > baselineScan.takenAt,
+    )
+  );
+}
+
 /** The photo to line `zone` up with. Never a rejected or missing photo. */
 export function selectOverlayPhoto(state, zone, currentScanId) {
   const baselineScan = selectBaselineScan(state);

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { createScan, createState } from '../../../../test/factories';
 import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { createSecondWeekState } from '../../../../test/scanFactories';
@@ -108,4 +109,19 @@ describe('the countdown', () => {
 
     expect(camera.capturePhoto).not.toHaveBeenCalled();
   });
+});
+
+test('offers the baseline overlay while the last scan awaits its scores', async () => {
+  const scans = [
+    createScan({ localDate: '2026-12-25' }),
+    createScan({ localDate: '2027-01-01', status: 'failed' }),
+  ];
+
+  await renderScreen('Capture', {
+    state: createState({ hasPlus: true, scans }),
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Overlay: Last photo' }),
+  ).toBeOnTheScreen();
 });
