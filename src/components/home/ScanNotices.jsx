@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { describeUnfinishedScan } from '../../content/scanStatus';
 import { useContinueScan } from '../../hooks/useStartScan';
+import { selectAccess } from '../../store/selectors/access';
 import { selectUnfinishedScans } from '../../store/selectors/scans';
 import { selectIsOnline } from '../../store/slices/sessionSlice';
 import Banner from '../common/Banner';
@@ -17,6 +18,7 @@ const ACTION_LABELS = {
 export default function ScanNotices() {
   const continueScan = useContinueScan();
   const scans = useSelector(selectUnfinishedScans);
+  const { canStartScan } = useSelector(selectAccess);
   const isOnline = useSelector(selectIsOnline);
   // A pending scan's notice already says that the phone is offline.
   const hasOfflineNotice =
@@ -27,7 +29,11 @@ export default function ScanNotices() {
       {hasOfflineNotice && (
         <Banner
           icon="cloud-off-outline"
-          message="You’re offline. You can still scan and check in."
+          message={
+            canStartScan
+              ? 'You’re offline. You can still scan and check in.'
+              : 'You’re offline. You can still check in.'
+          }
         />
       )}
       {scans.map(scan => (

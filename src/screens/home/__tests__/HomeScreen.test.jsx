@@ -3,6 +3,7 @@ import { createScan, createState } from '../../../../test/factories';
 import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { createCapturingScan, LAST_WEEK } from '../../../../test/scanFactories';
+import Sparkline from '../../../components/charts/Sparkline';
 
 const baselineScan = createScan({ localDate: LAST_WEEK });
 const twoScans = [baselineScan, createScan({ scores: { crown: 54 } })];
@@ -38,6 +39,16 @@ test('hides the long-term answer from a free user', async () => {
 });
 
 test.each([
+  [3, true],
+  [0, false],
+])('draws %i sparklines when hasPlus is %s', async (expectedCount, hasPlus) => {
+  await renderHome({ scans: twoScans, hasPlus });
+
+  // A sparkline is decorative, so it has no role or label.
+  expect(screen.UNSAFE_queryAllByType(Sparkline)).toHaveLength(expectedCount);
+});
+
+test.each([
   ['Due today', 5],
   ['Tomorrow', 6],
   ['Sun 10 Jan', 0],
@@ -54,6 +65,14 @@ test('says that the phone is offline', async () => {
   await renderHome({ session: { isOnline: false } });
 
   expect(screen.getByText(/^You’re offline/)).toBeOnTheScreen();
+});
+
+test('promises no offline scan to a user who cannot start one', async () => {
+  await renderHome({ scans: [baselineScan], session: { isOnline: false } });
+
+  expect(
+    screen.getByText('You’re offline. You can still check in.'),
+  ).toBeOnTheScreen();
 });
 
 test('opens a failed scan from its notice', async () => {
