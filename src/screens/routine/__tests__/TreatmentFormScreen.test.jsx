@@ -16,6 +16,15 @@ function renderEditForm(checkIns = {}) {
   });
 }
 
+test.each(['Name', 'Dose or note (optional)'])(
+  'suggests nothing for "%s"',
+  async label => {
+    await renderScreen('TreatmentForm');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('');
+  },
+);
+
 describe('saving', () => {
   test('stores every field of a new treatment', async () => {
     const { store } = await renderScreen('TreatmentForm');

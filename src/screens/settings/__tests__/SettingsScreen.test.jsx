@@ -78,6 +78,20 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  ['Import earlier photos', 'Paywall'],
+  ['Report for your doctor', 'Paywall'],
+  ['Back up my history', 'Backup'],
+  ['Restore a backup', 'Restore'],
+  ['Erase all my data', 'Erase'],
+])('"%s" opens %s for a free user', async (title, expectedRouteName) => {
+  const { getRouteName } = await renderSettings();
+
+  await pressButton(new RegExp(title));
+
+  expect(getRouteName()).toBe(expectedRouteName);
+});
+
 test('shows the app version', async () => {
   await renderSettings();
 

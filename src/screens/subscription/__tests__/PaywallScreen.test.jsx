@@ -59,12 +59,15 @@ describe('the offer', () => {
     expect(screen.getByText('$6.99 a month')).toBeOnTheScreen();
   });
 
-  test('links to the terms', async () => {
+  test.each([
+    ['Terms', 'Cancelling and refunds'],
+    ['Privacy', 'Deleting your data'],
+  ])('links to %s', async (name, expectedText) => {
     await renderPaywall();
 
-    await fireEventAsync.press(screen.getByRole('link', { name: 'Terms' }));
+    await fireEventAsync.press(screen.getByRole('link', { name }));
 
-    expect(screen.getByText('Cancelling and refunds')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
 

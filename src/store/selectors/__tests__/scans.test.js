@@ -1,6 +1,10 @@
 import { createScan, createState } from '../../../../test/factories';
 import { rootReducer } from '../../rootReducer';
-import { scanDeleted, scanSubmitted } from '../../slices/scansSlice';
+import {
+  scanCompleted,
+  scanDeleted,
+  scanSubmitted,
+} from '../../slices/scansSlice';
 import {
   selectBaselineScan,
   selectNextScanDate,
@@ -44,6 +48,26 @@ describe('the history', () => {
     );
 
     expect(selectScoredScanById(state, 'third').results.crown.delta).toBe(5);
+  });
+
+  test('moves the baseline to an earlier scan that completes later', () => {
+    const state = rootReducer(
+      createState({ scans: [{ ...first, status: 'pending' }, second] }),
+      scanCompleted({ scanId: 'first', results: first.results }),
+    );
+
+    expect(selectBaselineScan(state).id).toBe('first');
+  });
+
+  test('groups a scan by its stored date, not by its instant', () => {
+    const scan = createScan({
+      localDate: '2027-01-08',
+      takenAt: '2027-01-07T12:00:00.000Z',
+    });
+
+    const scansByDate = selectScansByDate(createState({ scans: [scan] }));
+
+    expect(Object.keys(scansByDate)).toEqual(['2027-01-08']);
   });
 
   test('is not recomputed when an unfinished scan changes', () => {

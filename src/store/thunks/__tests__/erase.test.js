@@ -14,7 +14,7 @@ import {
 import { selectAccess } from '../../selectors/access';
 import { eraseCancelled, selectIsErasing } from '../../slices/deviceSlice';
 import { selectAllScans } from '../../slices/scansSlice';
-import { selectEraseFailure } from '../../slices/sessionSlice';
+import { selectEraseFailure, selectToast } from '../../slices/sessionSlice';
 import { eraseAllData } from '../erase';
 import { syncWithServer } from '../lifecycle';
 import { flushState } from '../persistence';
@@ -69,6 +69,24 @@ describe('an erase', () => {
     expect([null, deviceId]).not.toContain(
       await services.secureStorage.getDeviceId(),
     );
+  });
+
+  test('keeps the device ID until every other step has succeeded', async () => {
+    const { store, services, deviceId } = await setUpHistory();
+    services.reminders.cancelAll.mockRejectedValue(new Error('Interrupted'));
+
+    await store.dispatch(eraseAllData());
+
+    expect(await services.secureStorage.getDeviceId()).toBe(deviceId);
+  });
+
+  test('announces no success when its last step fails', async () => {
+    const { store, services } = await setUpHistory();
+    services.secureStorage.setDeviceId.mockRejectedValue(new Error('Locked'));
+
+    await store.dispatch(eraseAllData());
+
+    expect(selectToast(store.getState())).toBeNull();
   });
 
   test('cancels the reminders', async () => {
