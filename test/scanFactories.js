@@ -35,6 +35,13 @@ export function createRejectedScan({
   });
 }
 
+/** A complete scan whose rejected crown photo the user kept. */
+export function createLessReliableScan(overrides) {
+  const scan = createScan({ skipQualityCheckZones: ['crown'], ...overrides });
+  scan.results.crown.isLessReliable = true;
+  return scan;
+}
+
 /** The state of a Whorl Plus user with a baseline from last week, followed by `laterScans`. */
 export function createSecondWeekState(...laterScans) {
   return createState({

@@ -29,10 +29,16 @@ export function buildHeadline(scan, usualVariation) {
   }
   const improvingZones = listZonesByTrend(scan, 'improving');
   const losingZones = listZonesByTrend(scan, 'losing');
+  const changedZones = [...improvingZones, ...losingZones];
+  const lessReliableZones = changedZones.filter(
+    zone => scan.results[zone].isDeltaLessReliable,
+  );
+  if (lessReliableZones.length > 0) {
+    return `Hard to compare ${describeLocation(lessReliableZones)}`;
+  }
   if (improvingZones.length > 0 && losingZones.length > 0) {
     return 'A mixed picture this time';
   }
-  const changedZones = [...improvingZones, ...losingZones];
   if (changedZones.length === 0) {
     return 'Much the same as last time';
   }

@@ -43,8 +43,13 @@ function buildScoredScan(scan, previousScan, baselineScan) {
 
 function compareResults(result, previousResult) {
   if (!previousResult) {
-    return { ...result, delta: null, trend: null };
+    return { ...result, delta: null, trend: null, isDeltaLessReliable: false };
   }
   const delta = result.score - previousResult.score;
-  return { ...result, delta, trend: classifyTrend(delta) };
+  return {
+    ...result,
+    delta,
+    trend: classifyTrend(delta),
+    isDeltaLessReliable: result.isLessReliable || previousResult.isLessReliable,
+  };
 }

@@ -68,7 +68,12 @@
  * @property {?string} previousScanId
  * @property {?LocalDate} previousLocalDate
  * @property {boolean} hasModelChanged The previous scan has another `modelVersion`.
- * @property {Record<Zone, ZoneResult & {delta: ?number, trend: ?Trend}>} results
+ * @property {Record<Zone, ZoneResult & ZoneComparison>} results
+ *
+ * @typedef {object} ZoneComparison
+ * @property {?number} delta
+ * @property {?Trend} trend
+ * @property {boolean} isDeltaLessReliable Either of the two scores is less reliable.
  */
 
 /**

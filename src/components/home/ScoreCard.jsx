@@ -21,7 +21,9 @@ function getCaption(scan, trend) {
 /** One zone's score, with its trend as an arrow and a word. */
 export default function ScoreCard({ scan, zone, hasSparkline, onPress }) {
   const { fontScale } = useWindowDimensions();
-  const { score, delta, trend, isLessReliable } = scan.results[zone];
+  const result = scan.results[zone];
+  const { score, delta, trend } = result;
+  const isLessReliable = result.isLessReliable || result.isDeltaLessReliable;
   const caption = getCaption(scan, trend);
   const labelParts = [
     `${ZONE_LABELS[zone]} ${score}`,

@@ -13,12 +13,19 @@ import ScoreMeter from './ScoreMeter';
 // Below this width, scaled with the text, the details move under the photo.
 const MIN_DETAILS_WIDTH = 140;
 
+function getReliabilityLabel({ isLessReliable, isDeltaLessReliable }) {
+  if (isLessReliable) {
+    return 'Less reliable photo';
+  }
+  return isDeltaLessReliable ? 'Last photo less reliable' : null;
+}
+
 /** One zone's photo, score, trend and observations. */
 export default function ZoneResultCard({ scan, zone, onPhotoPress }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { score, delta, trend, observations, isLessReliable } =
-    scan.results[zone];
+  const { score, delta, trend, observations } = scan.results[zone];
+  const reliabilityLabel = getReliabilityLabel(scan.results[zone]);
 
   return (
     <Card
@@ -46,11 +53,11 @@ export default function ZoneResultCard({ scan, zone, onPhotoPress }) {
           {scan.isBaseline && <Tag icon="flag-outline" label="Baseline" />}
         </View>
         <ScoreMeter zone={zone} score={score} />
-        {isLessReliable && (
+        {reliabilityLabel && (
           <Tag
             tone="warning"
             icon="alert-outline"
-            label="Less reliable photo"
+            label={reliabilityLabel}
             style={styles.reliability}
           />
         )}

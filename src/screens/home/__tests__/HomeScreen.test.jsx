@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { createScan, createState } from '../../../../test/factories';
 import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
-import { createCapturingScan, LAST_WEEK } from '../../../../test/scanFactories';
+import {
+  createCapturingScan,
+  createLessReliableScan,
+  LAST_WEEK,
+} from '../../../../test/scanFactories';
 import Sparkline from '../../../components/charts/Sparkline';
 
 const baselineScan = createScan({ localDate: LAST_WEEK });
@@ -23,6 +27,15 @@ test('shows a free user the latest score with its delta and trend', async () => 
 
   expect(
     screen.getByRole('button', { name: 'Crown 54, +4, Improving' }),
+  ).toBeOnTheScreen();
+});
+
+test('marks a delta from a less reliable score', async () => {
+  const previousScan = createLessReliableScan({ localDate: LAST_WEEK });
+  await renderHome({ scans: [previousScan, createScan()] });
+
+  expect(
+    screen.getByRole('button', { name: /^Crown.*Less reliable$/ }),
   ).toBeOnTheScreen();
 });
 

@@ -2,7 +2,10 @@ import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { createScan, createState } from '../../../../test/factories';
 import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
-import { LAST_WEEK } from '../../../../test/scanFactories';
+import {
+  createLessReliableScan,
+  LAST_WEEK,
+} from '../../../../test/scanFactories';
 import { selectScanById } from '../../../store/slices/scansSlice';
 
 const TREND_PATTERN = /Improving|Holding steady|Losing ground/;
@@ -61,6 +64,27 @@ test('explains why there is no delta across model versions', async () => {
 
   expect(screen.getByText(/scoring was updated/)).toBeOnTheScreen();
   expect(screen.queryByText(TREND_PATTERN)).toBeNull();
+});
+
+describe('a fall from a less reliable score', () => {
+  beforeEach(() => {
+    const scans = [
+      createLessReliableScan({ localDate: LAST_WEEK, scores: { crown: 70 } }),
+      createScan({ id: 'latest', scores: { crown: 55 } }),
+    ];
+    return renderScreen('Result', {
+      params: { scanId: 'latest' },
+      state: createState({ hasPlus: true, scans }),
+    });
+  });
+
+  test('is not announced as less coverage', () => {
+    expect(screen.getByText('Hard to compare at the crown')).toBeOnTheScreen();
+  });
+
+  test('names the earlier photo as the reason', () => {
+    expect(screen.getByText('Last photo less reliable')).toBeOnTheScreen();
+  });
 });
 
 test('hides a later scan’s scores from a free user', async () => {
