@@ -8,6 +8,7 @@ import { useIsForeground } from '../../hooks/useIsForeground';
 import { useShutter } from '../../hooks/useShutter';
 import { selectOverlayPhoto } from '../../store/selectors/scans';
 import { selectSettings } from '../../store/slices/settingsSlice';
+import { spacing } from '../../theme';
 import { logError } from '../../utils/logError';
 import CameraFailure from './CameraFailure';
 import OverlayControls, { DEFAULT_OVERLAY_PERCENT } from './OverlayControls';
@@ -111,5 +112,5 @@ export default function ZoneCamera({
 
 const styles = StyleSheet.create({
   // One height for both sets of controls keeps the photo still between them.
-  controls: { height: 148 },
+  controls: { height: 148, marginTop: spacing.sm },
 });
