@@ -1,10 +1,10 @@
-import dayjs from 'dayjs';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import {
   SafeAreaFrameContext,
   SafeAreaInsetsContext,
 } from 'react-native-safe-area-context';
+import SystemBars from './SystemBars';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const HOME_BUTTON_INSETS = { ...NO_INSETS, top: 20 };
@@ -26,20 +26,7 @@ export default function PhoneScreen({ hasSystemBars, clock, children }) {
   return (
     <SafeAreaFrameContext value={frame}>
       <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
-      {insets.top > 0 && (
-        <div
-          aria-hidden
-          className="status-bar"
-          data-time={dayjs(clock.getNow()).format('HH:mm')}
-          style={{ height: insets.top }}
-        >
-          <svg width="52" height="12" fill="currentColor">
-            <path d="M0 8h3v4H0zM5 6h3v6H5zM10 3h3v9h-3zM15 0h3v12h-3zM50 4h2v4h-2z" />
-            <rect x="26" width="23" height="12" rx="3.5" />
-          </svg>
-        </div>
-      )}
-      {insets.bottom > 0 && <div className="home-indicator" />}
+      {hasSystemBars && <SystemBars insets={insets} now={clock.getNow()} />}
     </SafeAreaFrameContext>
   );
 }

@@ -30,12 +30,10 @@ body {
   scrollbar-width: none;
 }
 
-/* `difference` keeps the system bars legible over light and dark screens. */
 .status-bar,
 .home-indicator {
   position: fixed;
   color: white;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
