@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { ZONES } from '../../src/domain/zones';
 import { chooseFiles } from '../preview/browserFiles';
 import { controls } from '../preview/stores';
@@ -28,9 +27,6 @@ async function choosePhoto(zone) {
 // What the camera stand-in shows.
 export default function CameraSection() {
   const { cameraPhotoUrls } = useSharedStore(controls);
-
-  // The object URLs of an earlier page load are no longer valid.
-  useEffect(() => controls.setState({ cameraPhotoUrls: {} }), []);
 
   return (
     <section>
