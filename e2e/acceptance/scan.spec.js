@@ -28,15 +28,15 @@ test.describe('scans', { tag: '@acceptance' }, () => {
     ).toHaveCount(0);
   });
 
-  for (const [crown, expectedLabel] of [
-    [54, '+4 Improving'],
-    [48, '−2 Holding steady'],
-  ]) {
-    test(`a crown score of ${crown} after 50 shows "${expectedLabel}"`, async ({
-      page,
-      phone,
-      standInServer,
-    }) => {
+  test('after a crown score of 50, 54 is improving and 48 is steady', async ({
+    page,
+    phone,
+    standInServer,
+  }) => {
+    for (const [crown, expectedLabel] of [
+      [54, '+4 Improving'],
+      [48, '−2 Holding steady'],
+    ]) {
       await standInServer.setSwitches({ scores: { crown } });
       await phone.openApp({ state: createSecondWeekState() });
 
@@ -44,8 +44,8 @@ test.describe('scans', { tag: '@acceptance' }, () => {
       await captureZones(page);
 
       await expect(getZoneResult(page, 'crown')).toContainText(expectedLabel);
-    });
-  }
+    }
+  });
 
   test('the previous hairline photo overlays the camera and follows its slider', async ({
     page,
