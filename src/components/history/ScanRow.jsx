@@ -77,7 +77,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  // With flexShrink, Yoga would ignore flexBasis and the scores would never wrap.
+  text: { flexGrow: 1, flexBasis: '50%' },
   scores: { flexDirection: 'row', gap: spacing.sm },
   score: { minWidth: 20, fontVariant: ['tabular-nums'] },
 });

@@ -93,7 +93,8 @@ const styles = StyleSheet.create({
     padding: 5,
     borderRadius: 12,
   },
-  details: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // With flexShrink, Yoga would ignore flexBasis and the details would never wrap.
+  details: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
