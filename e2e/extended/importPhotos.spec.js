@@ -6,6 +6,8 @@ import {
 } from '../support/dataFlows';
 import { expect, test } from '../support/fixtures';
 import { pickDate } from '../support/gestures';
+import { readPdf } from '../support/readPdf';
+import { pressButtons } from '../support/scanSteps';
 
 test(
   'earlier photos join the timeline with their dates',
@@ -40,5 +42,31 @@ test(
       page.getByRole('img', { name: 'Crown on 14 March 2026' }).first(),
     ).toBeVisible();
     expect(await standInServer.listObjects()).toEqual([]);
+  },
+);
+
+test(
+  'an earlier photo is in Compare and the report after a restart',
+  { tag: '@extended' },
+  async ({ page, phone }) => {
+    await phone.openApp({
+      state: createState({ hasPlus: true, scans: [createScan()] }),
+    });
+    await openSettingsRow(page, 'Import earlier photos');
+    await pickFiles(page, 'Choose photos', 'e2e/fixtures/crown-2026-03-14.jpg');
+    await chooseImportZone(page, 1, 'Crown');
+    await pressButtons(page, 'Import 1 photo', 'See your timeline');
+    await phone.restartApp();
+
+    await page.getByRole('tab', { name: 'Progress' }).click();
+    await pressButtons(page, /^Compare/);
+    await expect(page.getByText('Imported photos have no score')).toBeVisible();
+
+    await pressButtons(page, 'Back', /^Report for your doctor/);
+    await page.getByRole('radio', { name: 'All' }).click();
+    const download = page.waitForEvent('download');
+    await pressButtons(page, 'Create report');
+    const { pageTexts } = await readPdf(await download);
+    expect(pageTexts[0]).toContain('14 Mar 2026 Imported');
   },
 );
