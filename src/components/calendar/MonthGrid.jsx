@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { addDays, addMonths, listDates } from '../../domain/dates';
 import { getDayStatus } from '../../domain/routineDay';
 import { selectRoutine } from '../../store/selectors/routine';
@@ -34,19 +34,28 @@ export default function MonthGrid({
   onDateSelect,
 }) {
   const today = useSelector(selectToday);
-  const routine = useSelector(selectRoutine);
   const scansByDate = useSelector(selectScansByDate);
   const firstDate = `${month}-01`;
   const lastDate = addDays(addMonths(firstDate, 1), -1);
+  const dates = listDates(firstDate, lastDate);
+  // Only a check-in that completes or reopens a day re-renders the grid.
+  const completeDates = useSelector(
+    state =>
+      dates.filter(
+        localDate =>
+          getDayStatus(selectRoutine(state), localDate) === 'complete',
+      ),
+    shallowEqual,
+  );
 
   const markedDates = {};
-  for (const localDate of listDates(firstDate, lastDate)) {
+  for (const localDate of dates) {
     markedDates[localDate] = {
       isSelected: localDate === selectedDate,
       isToday: localDate === today,
       isFuture: localDate > today,
       hasScan: localDate in scansByDate,
-      isRoutineDone: getDayStatus(routine, localDate) === 'complete',
+      isRoutineDone: completeDates.includes(localDate),
     };
   }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ZONE_LABELS } from '../../content/labels';
 import { ZONES } from '../../domain/zones';
@@ -40,7 +41,7 @@ function getRowProps(scan) {
 }
 
 /** A scan's photos with its scores or status. Pressing it opens the scan. */
-export default function ScanEntry({ scan }) {
+function ScanEntry({ scan }) {
   const navigation = useNavigation();
   const rowProps = getRowProps(scan);
   const routeName = scan.status === 'complete' ? 'Result' : 'Analysing';
@@ -65,6 +66,8 @@ export default function ScanEntry({ scan }) {
     </Card>
   );
 }
+
+export default memo(ScanEntry);
 
 const styles = StyleSheet.create({
   card: { paddingTop: 2, paddingBottom: 10 },

@@ -1,13 +1,12 @@
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { selectScoredScans } from '../../store/selectors/scans';
 import {
   selectChartData,
   selectLongTermChange,
 } from '../../store/selectors/trend';
-import { radii, spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import SectionHeader from '../common/SectionHeader';
@@ -16,11 +15,10 @@ import ChartCard from './ChartCard';
 import HistoryLinks from './HistoryLinks';
 import LongTermCard from './LongTermCard';
 import RangeControl from './RangeControl';
-import ScanRow from './ScanRow';
+import ScanListItem from './ScanListItem';
 
 /** The long-term answer and chart of a chosen range, above a list of every scan. */
 export default function ProgressList() {
-  const { colors } = useTheme();
   const [range, setRange] = useState('6m');
   const scans = useSelector(selectScoredScans);
   const change = useSelector(state => selectLongTermChange(state, range));
@@ -55,19 +53,12 @@ export default function ProgressList() {
     </View>
   );
 
-  // The rows are virtualised, so each draws its own part of the card.
   const renderScan = ({ item, index }) => (
-    <View
-      style={[
-        styles.row,
-        { backgroundColor: colors.surface },
-        index === 0 && styles.firstRow,
-        index === scans.length - 1 && styles.lastRow,
-      ]}
-    >
-      {index > 0 && <Divider bold />}
-      <ScanRow scan={item} />
-    </View>
+    <ScanListItem
+      scan={item}
+      isFirst={index === 0}
+      isLast={index === scans.length - 1}
+    />
   );
 
   return (
@@ -76,6 +67,7 @@ export default function ProgressList() {
       renderItem={renderScan}
       ListHeaderComponent={header}
       initialNumToRender={4}
+      maxToRenderPerBatch={4}
       windowSize={3}
       contentContainerStyle={styles.content}
     />
@@ -89,13 +81,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.gutter,
   },
   header: { gap: spacing.md, marginBottom: spacing.md },
-  row: { paddingHorizontal: spacing.lg },
-  firstRow: {
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
 });

@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describePhoto } from '../../content/photoHistory';
 import { useServices } from '../../context/ServicesContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { usePageWindow } from '../../hooks/usePageWindow';
 import { radii, spacing } from '../../theme';
 import StoredPhoto from '../photos/StoredPhoto';
 
@@ -26,19 +26,19 @@ function fitPhoto(photo, pageSize) {
 export default function TimelinePager({ entries, pageIndex, onPageChange }) {
   const { Pager } = useServices();
   const [pageSize, handleLayout] = useLayoutSize();
-  // React skips an element that it has already rendered, which keeps a swipe cheap.
-  const emptyPages = useMemo(
-    () => entries.map(({ id }) => <View key={id} collapsable={false} />),
-    [entries],
-  );
+  const { startIndex, endIndex } = usePageWindow(pageIndex, entries.length);
+  const pageOffset = pageIndex - startIndex;
 
-  function renderPage(entry, index) {
-    if (Math.abs(index - pageIndex) > 1) {
-      return emptyPages[index];
+  function renderPage(entry, offset) {
+    if (Math.abs(offset - pageOffset) > 1) {
+      return <View key={entry.id} collapsable={false} />;
     }
     return (
       <View key={entry.id} collapsable={false}>
-        <View aria-hidden={index !== pageIndex} style={[styles.page, pageSize]}>
+        <View
+          aria-hidden={offset !== pageOffset}
+          style={[styles.page, pageSize]}
+        >
           <StoredPhoto
             variant="full"
             photo={entry.photo}
@@ -53,11 +53,12 @@ export default function TimelinePager({ entries, pageIndex, onPageChange }) {
   return (
     <View onLayout={handleLayout} style={styles.frame}>
       <Pager
-        pageIndex={pageIndex}
-        onPageChange={onPageChange}
+        key={startIndex}
+        pageIndex={pageOffset}
+        onPageChange={offset => onPageChange(startIndex + offset)}
         style={StyleSheet.absoluteFill}
       >
-        {entries.map(renderPage)}
+        {entries.slice(startIndex, endIndex).map(renderPage)}
       </Pager>
     </View>
   );

@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   DOSE_NAMES,
   joinDetails,
   TREATMENT_KIND_DETAILS,
 } from '../../content/routine';
+import { isSameCheckIn } from '../../domain/routineDay';
 import { selectToday } from '../../store/slices/sessionSlice';
 import { recordDoses } from '../../store/thunks/routine';
 import { toggleNumber } from '../../utils/toggleNumber';
@@ -11,7 +13,7 @@ import ListRow from '../common/ListRow';
 import CheckMark from './CheckMark';
 
 /** One dose of a check-in: a checkbox, or a plain row on a future date. */
-export default function DoseRow({ checkIn, doseIndex }) {
+function DoseRow({ checkIn, doseIndex }) {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const { treatment, localDate, doseCount, takenDoseIndexes } = checkIn;
@@ -40,3 +42,11 @@ export default function DoseRow({ checkIn, doseIndex }) {
     />
   );
 }
+
+// A check-in rebuilds every `checkIn` of the day, but changes only one.
+export default memo(
+  DoseRow,
+  (previous, next) =>
+    previous.doseIndex === next.doseIndex &&
+    isSameCheckIn(previous.checkIn, next.checkIn),
+);

@@ -7,6 +7,7 @@ import { createState } from '../../../../test/factories';
 import {
   createCrownHistory,
   createImportedPhoto,
+  createWeeklyScans,
 } from '../../../../test/historyFactories';
 import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -79,6 +80,40 @@ test('offers an import when there are no photos', async () => {
   await pressControl('button', 'Import earlier photos');
 
   expect(getRouteName()).toBe('ImportPhotos');
+});
+
+describe('a history of 100 scans', () => {
+  const scans = createWeeklyScans(100);
+
+  function swipePages(pageCount, direction) {
+    for (let swipeIndex = 0; swipeIndex < pageCount; swipeIndex++) {
+      const pager = screen.getByTestId('pager');
+      const nextIndex = pager.props.pageIndex + direction;
+      if (pager.props.children[nextIndex]) {
+        fireEvent(pager, 'pageChange', nextIndex);
+      }
+    }
+  }
+
+  test('gives the pager 52 pages', async () => {
+    await renderTimeline({}, { scans });
+
+    expect(screen.getByTestId('pager').props.children).toHaveLength(52);
+  });
+
+  test.each([
+    ['backwards', -1, 'Crown on 27 June 2025'],
+    ['forwards', 1, 'Crown on 21 August 2026'],
+  ])(
+    'swipes %s beyond the initial pages',
+    async (_name, direction, expectedName) => {
+      await renderTimeline({ scanId: 'scan-50' }, { scans });
+
+      swipePages(30, direction);
+
+      expect(screen.getByRole('img')).toHaveAccessibleName(expectedName);
+    },
+  );
 });
 
 describe('an imported photo', () => {
