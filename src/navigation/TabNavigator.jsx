@@ -13,10 +13,15 @@ const TABS_BY_REMINDER_KIND = { scan: 'Home', routine: 'Routine' };
 
 const renderTabBar = props => <TabBar {...props} />;
 
+// A component of its own, so that a check-in does not re-render the navigator.
+function ReminderScheduler() {
+  useReminderSchedule();
+  return null;
+}
+
 /** The four tabs. Reminders live here because they apply only after onboarding and before an erase. */
 export default function TabNavigator({ navigation }) {
   const { reminders } = useServices();
-  useReminderSchedule();
 
   useEffect(
     () =>
@@ -27,11 +32,17 @@ export default function TabNavigator({ navigation }) {
   );
 
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Progress" component={ProgressScreen} />
-      <Tab.Screen name="Calendar" component={CalendarScreen} />
-      <Tab.Screen name="Routine" component={RoutineScreen} />
-    </Tab.Navigator>
+    <>
+      <ReminderScheduler />
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Progress" component={ProgressScreen} />
+        <Tab.Screen name="Calendar" component={CalendarScreen} />
+        <Tab.Screen name="Routine" component={RoutineScreen} />
+      </Tab.Navigator>
+    </>
   );
 }
