@@ -2,7 +2,9 @@
 const MISSING_FILE_URI = 'data:,';
 
 const isPersistent = path => !path.startsWith('temporary/');
+const hasExtension = path => /\.\w+$/.test(path);
 const getPrefix = directory => directory.replace(/\/?$/, '/');
+const joinParts = parts => (parts.length === 1 ? parts[0] : new Blob(parts));
 const readBytes = async blob => new Uint8Array(await blob.arrayBuffer());
 
 const encodeBase64 = bytes =>
@@ -18,43 +20,68 @@ const encodeBase64 = bytes =>
  * @returns {Promise<import('../../src/services/types').Files>}
  */
 export async function createFiles({ blobStore, blobUris }) {
+  // A file is a list of blobs, so that an append does not copy the earlier ones.
+  const partsByPath = new Map();
   const urisByPath = new Map();
   for (const [path, blob] of await blobStore.entries()) {
-    urisByPath.set(path, blobUris.createUri(blob));
+    partsByPath.set(path, [blob]);
   }
 
-  const listDescendants = directory =>
-    [...urisByPath.keys()].filter(path =>
-      path.startsWith(getPrefix(directory)),
-    );
+  function listDescendants(directory) {
+    // Searching every path for each file would make a restore quadratic.
+    if (hasExtension(directory)) {
+      return [];
+    }
+    const prefix = getPrefix(directory);
+    return [...partsByPath.keys()].filter(path => path.startsWith(prefix));
+  }
 
   function getBlob(path) {
-    if (!urisByPath.has(path)) {
+    if (!partsByPath.has(path)) {
       throw new Error(`No file at path "${path}".`);
     }
-    return blobUris.getBlob(urisByPath.get(path));
+    return joinParts(partsByPath.get(path));
   }
 
-  async function writeBlob(path, blob) {
-    if (isPersistent(path)) {
-      await blobStore.set(path, blob);
+  function getUri(path) {
+    if (!partsByPath.has(path)) {
+      return MISSING_FILE_URI;
     }
-    blobUris.revokeUri(urisByPath.get(path));
-    urisByPath.set(path, blobUris.createUri(blob));
+    if (!urisByPath.has(path)) {
+      urisByPath.set(path, blobUris.createUri(getBlob(path)));
+    }
+    return urisByPath.get(path);
   }
 
-  async function removeFile(path) {
-    await blobStore.delete(path);
+  function revokeUri(path) {
     blobUris.revokeUri(urisByPath.get(path));
     urisByPath.delete(path);
+  }
+
+  async function writeParts(path, parts) {
+    if (isPersistent(path)) {
+      await blobStore.set(path, joinParts(parts));
+    }
+    revokeUri(path);
+    partsByPath.set(path, parts);
+  }
+
+  const writeBlob = (path, blob) => writeParts(path, [blob]);
+
+  async function removeFile(path) {
+    if (isPersistent(path)) {
+      await blobStore.delete(path);
+    }
+    revokeUri(path);
+    partsByPath.delete(path);
   }
 
   return {
     getBlob,
     writeBlob,
-    getUri: path => urisByPath.get(path) ?? MISSING_FILE_URI,
+    getUri,
     exists: async path =>
-      urisByPath.has(path) || listDescendants(path).length > 0,
+      partsByPath.has(path) || listDescendants(path).length > 0,
     async listPaths(directory) {
       const prefix = getPrefix(directory);
       const childPaths = listDescendants(directory).map(
@@ -67,8 +94,9 @@ export async function createFiles({ blobStore, blobUris }) {
     readText: async path => getBlob(path).text(),
     writeText: (path, text) => writeBlob(path, new Blob([text])),
     appendBytes(path, bytes) {
-      const parts = urisByPath.has(path) ? [getBlob(path), bytes] : [bytes];
-      return writeBlob(path, new Blob(parts));
+      const parts = partsByPath.get(path) ?? [];
+      parts.push(new Blob([bytes]));
+      return writeParts(path, parts);
     },
     async move(sourcePath, destinationPath) {
       await writeBlob(destinationPath, getBlob(sourcePath));
@@ -78,7 +106,7 @@ export async function createFiles({ blobStore, blobUris }) {
       await Promise.all([path, ...listDescendants(path)].map(removeFile));
     },
     async removeAll() {
-      await Promise.all([...urisByPath.keys()].map(removeFile));
+      await Promise.all([...partsByPath.keys()].map(removeFile));
     },
     readTemporaryBytes: async (uri, offset, byteCount) =>
       readBytes(blobUris.getBlob(uri).slice(offset, offset + byteCount)),

@@ -1,23 +1,21 @@
-const STATE_KEY = 'preview:state';
+const getItemKey = key => `preview:state:${key}`;
 
 /**
- * Keeps every entry in one item, which makes `setMany` atomic.
+ * Keeps one item per entry, as a phone does, so a small write does not rewrite the scans.
  *
  * @returns {import('../../src/services/types').StateStorage}
  */
 export function createStateStorage({ storage }) {
-  const readEntries = () => JSON.parse(storage.getItem(STATE_KEY) ?? '{}');
-
   return {
     async getMany(keys) {
-      const entries = readEntries();
-      return Object.fromEntries(keys.map(key => [key, entries[key] ?? null]));
+      return Object.fromEntries(
+        keys.map(key => [key, storage.getItem(getItemKey(key))]),
+      );
     },
     async setMany(entries) {
-      storage.setItem(
-        STATE_KEY,
-        JSON.stringify({ ...readEntries(), ...entries }),
-      );
+      for (const [key, value] of Object.entries(entries)) {
+        storage.setItem(getItemKey(key), value);
+      }
     },
   };
 }
