@@ -2,11 +2,17 @@ import { createStore, del, entries, set } from 'idb-keyval';
 
 const objectStore = createStore('whorl-preview', 'files');
 
-export const blobStore = {
+const indexedDbStore = {
   entries: () => entries(objectStore),
   set: (path, blob) => set(path, blob, objectStore),
   delete: path => del(path, objectStore),
 };
+
+// IndexedDB is too slow for the thousands of files in a benchmark.
+export const blobStore =
+  new URLSearchParams(location.search).get('fileStore') === 'memory'
+    ? new Map()
+    : indexedDbStore;
 
 /** Opens the browser's file dialog. Resolves with no files when it is cancelled. */
 export function chooseFiles({ accept = '', multiple }) {

@@ -43,8 +43,11 @@ function createScenario({
   };
 }
 
-/** The simulated phone that runs the app in `page`. */
-export function createPhone(page, { deviceId, serverKind }) {
+/** The simulated phone that runs the app in `page`. With `fileStore` 'memory', a restart loses the files. */
+export function createPhone(
+  page,
+  { deviceId, serverKind, fileStore = 'indexedDb' },
+) {
   const waitUntilStarted = () =>
     page.waitForFunction(() => 'whorlPreview' in window);
   const setControls = changes =>
@@ -64,7 +67,7 @@ export function createPhone(page, { deviceId, serverKind }) {
         [PENDING_SCENARIO_KEY, JSON.stringify(scenario)],
       );
       await page.goto(
-        `/?systemBars&server=${serverKind}&fontScale=${FONT_SCALE}`,
+        `/?systemBars&server=${serverKind}&fileStore=${fileStore}&fontScale=${FONT_SCALE}`,
       );
       await waitUntilStarted();
     },

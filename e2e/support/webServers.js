@@ -3,6 +3,7 @@ import { OUTPUT_DIRECTORY } from './settings';
 
 const API_PORTS = { real: 8100, standIn: 8101 };
 const PREVIEW_PORT = 5273;
+const PRODUCTION_PREVIEW_PORT = 5274;
 const START_TIMEOUT_MS = 180_000;
 const VITE_OPTIONS = '--config dev/vite.config.mjs --logLevel error';
 
@@ -31,9 +32,12 @@ function describeApiServer(serverKind) {
   };
 }
 
+const getPreviewCommand = options =>
+  `npx vite build ${options} && npx vite preview ${options}`;
+
 const previewServer = {
   name: 'preview',
-  command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
+  command: getPreviewCommand(VITE_OPTIONS),
   port: PREVIEW_PORT,
   timeout: START_TIMEOUT_MS,
   env: {
@@ -42,6 +46,21 @@ const previewServer = {
     WHORL_PREVIEW_PORT: String(PREVIEW_PORT),
     WHORL_PREVIEW_API_URL: `http://127.0.0.1:${API_PORTS.real}`,
     WHORL_PREVIEW_STAND_IN_URL: `http://127.0.0.1:${API_PORTS.standIn}`,
+  },
+};
+
+/** Has its own port and directory, and needs no API server. */
+export const productionPreviewServer = {
+  name: 'production preview',
+  command: getPreviewCommand(
+    `${VITE_OPTIONS} --outDir ../out/production-preview`,
+  ),
+  cwd: process.cwd(),
+  port: PRODUCTION_PREVIEW_PORT,
+  timeout: START_TIMEOUT_MS,
+  env: {
+    NODE_ENV: 'production',
+    WHORL_PREVIEW_PORT: String(PRODUCTION_PREVIEW_PORT),
   },
 };
 
