@@ -6,7 +6,7 @@ from structlog.testing import capture_logs
 
 from tests.support.factories import create_summary_facts
 from tests.support.mock_http_server import MockHttpServer
-from tests.support.tcp_proxy import serve_in_thread
+from tests.support.server_thread import serve_in_thread
 from whorl.settings import Settings
 from whorl.wording.chat_summary import write_summary
 
@@ -77,17 +77,10 @@ def test_server_is_not_asked_after_a_model_change(server):
         pytest.param(build_completion("Your crown is", "length"), id="truncated"),
         pytest.param(build_completion("You have alopecia."), id="diagnosis"),
         pytest.param(build_completion("Your crown is down 4 points."), id="wrong-direction"),
-        pytest.param(build_completion("Your hairline is improving."), id="steady-as-change"),
     ],
 )
 def test_unacceptable_reply_is_replaced_by_the_default(body):
     assert summarise_with_server(MockHttpServer(body)).startswith(DEFAULT_START)
-
-
-def test_change_claimed_for_a_first_scan_is_replaced_by_the_default():
-    server = MockHttpServer(build_completion("Your hair looks thicker."))
-
-    assert summarise_with_server(server, create_summary_facts()).startswith("These scores show")
 
 
 def test_error_status_is_replaced_by_the_default(server):

@@ -17,6 +17,9 @@ from whorl.wording.filter import WordingError, check_wording
         "Minoxidil could help.",
         "You should see a doctor.",
         "Keep taking the tablets.",
+        "Please see a dermatologist.",
+        "What you are doing works.",
+        "This looks like shedding.",
     ],
 )
 def test_diagnosis_and_advice_are_rejected(text):

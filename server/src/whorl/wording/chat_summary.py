@@ -2,7 +2,6 @@
 
 import asyncio
 import json
-import re
 from typing import Annotated, Any, Literal
 
 import httpx2
@@ -10,8 +9,9 @@ import structlog
 from pydantic import BaseModel, Field, StringConstraints, ValidationError
 
 from whorl.settings import Settings
+from whorl.wording.agreement import check_agreement
 from whorl.wording.filter import WordingError, check_wording
-from whorl.wording.summary import SummaryFacts, Trend, classify_trend, write_default_summary
+from whorl.wording.summary import SummaryFacts, classify_trend, write_default_summary
 
 logger = structlog.stdlib.get_logger()
 
@@ -27,16 +27,6 @@ Say so when a score is marked less reliable. Use only the numbers given.
 
 Never diagnose. Never name a condition, a stage or a cause. Never mention a treatment, a medicine
 or a product, or say whether one works. Give no advice and make no prediction."""
-
-DIRECTION_PATTERNS = {
-    Trend.IMPROVING: re.compile(
-        r"\b(?:up|improv\w*|higher|better|r[io]se\w*|increas\w*|gain\w*|thicker|(?:re)?grow\w*)\b"
-    ),
-    Trend.LOSING: re.compile(
-        r"\b(?:down|los(?:s|t|ing)|lower|worse\w*|f[ae]ll\w*|dec(?:reas|lin)\w*|drop\w*|thinn\w*)\b"
-    ),
-}
-CLAUSE_SEPARATOR = re.compile(r"[.,;]|\b(?:and|but|while|whereas)\b")
 
 
 class ChatMessage(BaseModel):
@@ -58,7 +48,7 @@ def write_summary(settings: Settings, facts: SummaryFacts) -> str:
         return write_default_summary(facts)
     try:
         summary = check_wording(asyncio.run(_request_summary(settings, facts)))
-        _check_trend_agreement(summary, facts)
+        check_agreement(summary, facts)
     except (httpx2.HTTPError, TimeoutError, ValidationError, WordingError) as error:
         logger.warning("summary_replaced_by_default", reason=type(error).__name__)
         return write_default_summary(facts)
@@ -95,14 +85,3 @@ def _serialise_facts(facts: SummaryFacts) -> dict[str, dict[str, Any]]:
     for zone, delta in facts.deltas.items():
         zones[zone].update(delta=delta, trend=classify_trend(delta))
     return zones
-
-
-def _check_trend_agreement(summary: str, facts: SummaryFacts) -> None:
-    """A clause that states a direction must match its zones, or some zone if it names none."""
-    trends = {zone: classify_trend(delta) for zone, delta in facts.deltas.items()}
-    for clause in CLAUSE_SEPARATOR.split(summary.lower()):
-        named_trends = {trends.get(zone) for zone in facts.scores if zone in clause}
-        for trend, pattern in DIRECTION_PATTERNS.items():
-            is_supported = trend in trends.values() and named_trends <= {trend}
-            if pattern.search(clause) and not is_supported:
-                raise WordingError("The text states a direction that the trends do not have.")

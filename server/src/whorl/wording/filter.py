@@ -7,6 +7,7 @@ CONDITION_TERMS = (
     r"|ringworm|tinea|lupus|thyroid|an(?:a)?emia|hormon\w*|genetic\w*|hereditary|deficien\w*"
     r"|infect\w*|inflam\w*|miniaturi[sz]\w*|bald\w*|hair[\s-]?loss|losing (?:your )?hair"
     r"|reced\w*|recession|norwood|ludwig|hamilton|stages?|(?:fe)?male[\s-]pattern"
+    r"|aga|mpb|dht|stress|shedding"
 )
 DIAGNOSIS_TERMS = (
     r"diagnos\w*|prognos\w*|diseases?|disorders?|syndromes?|symptom\w*|condition"
@@ -16,11 +17,13 @@ TREATMENT_TERMS = (
     r"treat\w*|therap\w*|cure\w*|medic\w*|drugs?|prescri\w*|dos(?:e|es|age|ing)|regimen|routine"
     r"|minoxidil|rogaine|regaine|finasteride|propecia|dutasteride|spironolactone|ketoconazole"
     r"|biotin|vitamins?|supplements?|shampoos?|serums?|oils?|prp|laser|microneedl\w*"
-    r"|transplant\w*|surgery|(?:is|not|isn.t) working|effective"
+    r"|transplant\w*|surgery|tablets?|pills?|foams?|topical|products?"
+    r"|work(?:s|ed|ing)?|help(?:s|ed|ing)|paying off|(?:in)?effective"
 )
 ADVICE_TERMS = (
     r"recommend\w*|advi[sc]\w*|should|must|ought|need to|consider|try"
-    r"|(?:start|stop|keep|continue) (?:tak|us|apply)ing"
+    r"|(?:start|stop|keep|continue) (?:tak|us|apply)ing|stick (?:with|to)|keep it up"
+    r"|doctors?|gp|dermatolog\w*|tricholog\w*|specialists?|clinic\w*|consult\w*"
 )
 FORBIDDEN_WORDING = re.compile(
     rf"\b(?:{CONDITION_TERMS}|{DIAGNOSIS_TERMS}|{TREATMENT_TERMS}|{ADVICE_TERMS})\b", re.IGNORECASE
