@@ -53,6 +53,14 @@ def test_orientation_is_applied_when_another_exif_tag_is_malformed():
     assert image.size == (64, 48)
 
 
+@pytest.mark.parametrize("exif", [b"Exif\0\0MM\0*", b"Exif\0\0not a TIFF header"])
+def test_photo_with_an_unreadable_exif_header_is_stored_unrotated(exif):
+    # Without a resolution, Pillow reads the EXIF data while opening and discards the error.
+    content = create_photo(size=(48, 64), exif=exif, dpi=(72, 72))
+
+    assert decode_stored_photo(normalise_photo(content)).size == (48, 64)
+
+
 def test_greyscale_photo_with_a_leftover_rgb_profile_is_stored_as_rgb():
     content = encode_image(Image.new("L", (8, 8), 128), icc_profile=SRGB_PROFILE.tobytes())
 
@@ -100,7 +108,7 @@ def test_truncated_jpeg_is_rejected(byte_count):
         normalise_photo(encode_image(create_marked_image())[:byte_count])
 
 
-@pytest.mark.parametrize("size", [(9000, 6000), (60_000, 60_000)])
+@pytest.mark.parametrize("size", [(8193, 6144), (60_000, 60_000)])
 def test_photo_over_50_megapixels_is_rejected_from_its_header(size):
     with pytest.raises(ServiceError, match="exceeds the limit of 50 megapixels"):
         normalise_photo(declare_dimensions(create_photo(), *size))

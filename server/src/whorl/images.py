@@ -1,5 +1,6 @@
 """Conversion of a phone's JPEG into the stored form: upright, sRGB, 1024 px, no metadata."""
 
+import struct
 from io import BytesIO
 
 import filetype
@@ -8,8 +9,8 @@ from PIL import ExifTags, Image, ImageCms
 from whorl.errors import ErrorCode, ServiceError
 from whorl.jpeg_metadata import strip_metadata
 
-# In binary megapixels, which admits the 8192 x 6144 photos of "50 MP" cameras.
-MAX_PIXEL_COUNT = 50 * 1024 * 1024
+# The largest photo that a 50-megapixel camera saves.
+MAX_PIXEL_COUNT = 8192 * 6144
 MAX_EDGE_PIXELS = 1024
 STORED_JPEG_QUALITY = 90
 SRGB_PROFILE_NAMES = ("sRGB", "sRGB IEC61966-2.1")
@@ -44,7 +45,7 @@ def normalise_photo(content: bytes) -> bytes:
         ) from error
     except DECODING_ERRORS as error:
         raise ServiceError(
-            ErrorCode.INVALID_IMAGE, "The photo is a truncated or corrupt JPEG file."
+            ErrorCode.INVALID_IMAGE, "The JPEG's image data or ICC profile is truncated or corrupt."
         ) from error
 
 
@@ -95,8 +96,13 @@ def _needs_conversion(image: Image.Image) -> bool:
 
 
 def _find_transposition(image: Image.Image) -> Image.Transpose | None:
-    # `ImageOps.exif_transpose` also rewrites the other tags, and raises if one is malformed.
-    return TRANSPOSITION_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    """`ImageOps.exif_transpose` also rewrites the other tags, and raises if one is malformed."""
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (SyntaxError, struct.error):
+        # Viewers show a photo with an unreadable EXIF header without rotating it.
+        return None
+    return TRANSPOSITION_BY_ORIENTATION.get(orientation)
 
 
 def _find_non_srgb_profile(image: Image.Image) -> ImageCms.ImageCmsProfile | None:
