@@ -1,4 +1,4 @@
-# One image for the API, the worker, the scheduler and migrations. The build context is server/.
+# One image for the API, the worker and migrations. The build context is server/.
 FROM python:3.11-slim
 
 ENV PYTHONUNBUFFERED=1 \

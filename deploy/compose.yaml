@@ -55,10 +55,6 @@ services:
     <<: *server
     command: python -m whorl worker
 
-  scheduler:
-    <<: *server
-    command: python -m whorl scheduler
-
   migrate:
     <<: *server
     command: python -m alembic upgrade head

@@ -10,11 +10,11 @@ from sqlalchemy import delete
 
 from harness.device import DeviceClient
 from harness.isolation import create_isolated_settings, create_temporary_queue
-from harness.processes import run_worker_process
 from tests.support.api_server import run_api_thread
 from tests.support.factories import create_photos
-from tests.support.fake_worker import FakeScorer, build_worker_command
+from tests.support.fake_worker import FakeScorer, run_fake_worker
 from tests.support.stored_data import StoredData
+from whorl.broker import Broker
 from whorl.models import Device
 from whorl.resources import create_resources
 
@@ -44,7 +44,7 @@ def session_scorer(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def worker(settings, session_scorer):
-    with run_worker_process(settings, build_worker_command(session_scorer)) as worker:
+    with run_fake_worker(settings, session_scorer) as worker:
         yield worker
 
 
@@ -55,17 +55,17 @@ def scorer(session_scorer):
 
 
 @pytest.fixture
-def stored(settings, resources):
+def stored_data(settings, resources):
     """The stored data, which is empty at the start of each test."""
-    stored = StoredData(resources.engine, settings.photo_directory)
-    stored.execute_statement(delete(Device))
+    stored_data = StoredData(resources.engine, settings.photo_directory)
+    stored_data.execute_statement(delete(Device))
     shutil.rmtree(settings.photo_directory)
     settings.photo_directory.mkdir()
-    return stored
+    return stored_data
 
 
 @pytest.fixture
-def device(client, worker, stored):
+def device(client, worker, stored_data):
     return DeviceClient(client)
 
 
@@ -100,7 +100,14 @@ def override_settings(settings, exit_stack):
 
 
 @pytest.fixture
-def start_api(override_settings, exit_stack, stored):
+def broker(override_settings):
+    """A connection to this test's queue."""
+    with closing(Broker(override_settings())) as broker:
+        yield broker
+
+
+@pytest.fixture
+def start_api(override_settings, exit_stack, stored_data):
     """Start an API on this test's queue and return a device that uses it."""
 
     def start_api(storage=None, **overrides):
@@ -115,5 +122,5 @@ def start_api(override_settings, exit_stack, stored):
 def start_worker(override_settings, exit_stack, scorer):
     """Start a worker on this test's queue."""
     return lambda **overrides: exit_stack.enter_context(
-        run_worker_process(override_settings(**overrides), build_worker_command(scorer))
+        run_fake_worker(override_settings(**overrides), scorer)
     )

@@ -9,7 +9,7 @@ from moto.server import ThreadedMotoServer
 
 from harness.processes import LOOPBACK_HOST
 from tests.support.mock_http_server import MockHttpServer
-from tests.support.tcp_proxy import serve_in_thread
+from tests.support.server_thread import serve_in_thread
 from whorl.settings import Settings
 from whorl.storage import create_storage
 from whorl.storage.base import StorageError, delete_prefix
@@ -55,7 +55,7 @@ def broken_storage(storage_settings, tmp_path):
 
 
 def list_keys(storage, prefix=""):
-    return sorted(stored.key for stored in storage.list_objects(prefix))
+    return sorted(stored_object.key for stored_object in storage.list_objects(prefix))
 
 
 def test_read_returns_the_written_content(storage):
@@ -82,9 +82,9 @@ def test_list_returns_nothing_for_an_unknown_prefix(storage):
 def test_list_reports_the_time_of_the_write(storage):
     storage.write_object("a/b/1.jpg", b"content")
 
-    (stored,) = storage.list_objects("")
+    (stored_object,) = storage.list_objects("")
 
-    assert stored.modified_at == pytest.approx(datetime.now(UTC), abs=timedelta(minutes=10))
+    assert stored_object.modified_at == pytest.approx(datetime.now(UTC), abs=timedelta(minutes=10))
 
 
 def test_delete_prefix_keeps_other_prefixes(storage):

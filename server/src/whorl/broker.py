@@ -3,6 +3,7 @@
 from typing import Any
 from uuid import UUID
 
+import kombu.exceptions
 import structlog
 from celery import Celery
 from pydantic import BaseModel
@@ -16,6 +17,7 @@ logger = structlog.stdlib.get_logger()
 ANALYSIS_TASK_NAME = "whorl.analyse_scan"
 # Without these timeouts a request blocks for as long as Redis is unresponsive.
 REDIS_OPTIONS: dict[str, Any] = {"socket_timeout": 1, "socket_connect_timeout": 1}
+BROKER_ERRORS = (RedisError, kombu.exceptions.OperationalError)
 
 
 class Notification(BaseModel):
@@ -46,14 +48,19 @@ class Broker:
     def __init__(self, settings: Settings) -> None:
         self._celery_app = create_celery_app(settings)
         self._redis = Redis.from_url(settings.redis_url, **REDIS_OPTIONS)
-        self._queue_key = f"{settings.queue_name}:{settings.queue_name}"
+        self._queue_name = settings.queue_name
         self._channel = get_notification_channel(settings)
 
     def enqueue_analysis(self, analysis_id: UUID) -> None:
         self._celery_app.send_task(ANALYSIS_TASK_NAME, args=(str(analysis_id),))
 
+    def enqueue_once_per_period(self, task_name: str, period_seconds: int) -> None:
+        """Enqueue the task unless any process has done so within the last `period_seconds`."""
+        if self._redis.set(self._build_key(task_name), 1, nx=True, ex=period_seconds):
+            self._celery_app.send_task(task_name)
+
     def get_queue_length(self) -> int:
-        return self._redis.llen(self._queue_key)
+        return self._redis.llen(self._build_key(self._queue_name))
 
     def publish_event(self, scan_row_id: int, event: AnalysisEvent) -> None:
         """Tell every API process. A lost event only delays its reader, which also polls the row."""
@@ -69,3 +76,6 @@ class Broker:
     def close(self) -> None:
         self._celery_app.close()
         self._redis.close()
+
+    def _build_key(self, name: str) -> str:
+        return f"{self._queue_name}:{name}"

@@ -2,7 +2,6 @@
 
 import json
 import sys
-from contextlib import closing
 from pathlib import Path
 
 import click
@@ -44,33 +43,10 @@ def score_files(zone: Zone, files: tuple[str, ...]) -> None:
 
 @main.command("worker")
 def start_worker() -> None:
-    """Run the Celery worker."""
+    """Run the Celery worker, which analyses scans and deletes expired data."""
     from whorl.worker import run_worker
 
     run_worker(load_shipped_scorer)
-
-
-@main.command("scheduler")
-def start_scheduler() -> None:
-    """Enqueue the retention tasks on their schedule."""
-    from whorl.worker import run_scheduler
-
-    run_scheduler()
-
-
-@main.command("purge")
-def purge_expired_data() -> None:
-    """Run the retention tasks once, without a worker."""
-    from whorl.logs import configure_logging
-    from whorl.resources import create_resources
-    from whorl.services import retention
-    from whorl.settings import Settings
-
-    settings = Settings()
-    configure_logging(settings.log_level)
-    with closing(create_resources(settings)) as resources:
-        retention.delete_expired_data(resources)
-        retention.delete_orphaned_objects(resources)
 
 
 @main.command("openapi")

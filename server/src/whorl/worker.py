@@ -1,4 +1,4 @@
-"""The Celery worker, its tasks, and the scheduler that enqueues the retention tasks."""
+"""The Celery worker and its tasks."""
 
 from collections.abc import Callable
 from functools import cache
@@ -6,12 +6,16 @@ from uuid import UUID
 
 import structlog
 from celery import current_app, shared_task, signals
-from celery.schedules import crontab
 
 from whorl.analysis.types import Scorer
 from whorl.broker import ANALYSIS_TASK_NAME, create_celery_app
 from whorl.logs import configure_logging
 from whorl.resources import Resources, create_resources
+from whorl.retention_scheduler import (
+    EXPIRED_DATA_TASK_NAME,
+    ORPHANED_OBJECTS_TASK_NAME,
+    RetentionScheduler,
+)
 from whorl.services import retention
 from whorl.services.job_runner import run_job
 from whorl.settings import Settings
@@ -50,20 +54,14 @@ def analyse_scan(analysis_id: str) -> None:
     run_job(get_process_resources(), get_process_scorer(), UUID(analysis_id))
 
 
-@shared_task(name="whorl.delete_expired_data", time_limit=RETENTION_TIME_LIMIT_SECONDS)
+@shared_task(name=EXPIRED_DATA_TASK_NAME, time_limit=RETENTION_TIME_LIMIT_SECONDS)
 def delete_expired_data() -> None:
     retention.delete_expired_data(get_process_resources())
 
 
-@shared_task(name="whorl.delete_orphaned_objects", time_limit=RETENTION_TIME_LIMIT_SECONDS)
+@shared_task(name=ORPHANED_OBJECTS_TASK_NAME, time_limit=RETENTION_TIME_LIMIT_SECONDS)
 def delete_orphaned_objects() -> None:
     retention.delete_orphaned_objects(get_process_resources())
-
-
-RETENTION_SCHEDULE = {
-    "hourly": {"task": delete_expired_data.name, "schedule": crontab(minute="0")},
-    "daily": {"task": delete_orphaned_objects.name, "schedule": crontab(minute="30", hour="3")},
-}
 
 
 def run_worker(scorer_factory: Callable[[], Scorer]) -> None:
@@ -81,13 +79,7 @@ def run_worker(scorer_factory: Callable[[], Scorer]) -> None:
         broker_connection_max_retries=None,
         whorl_scorer_factory=scorer_factory,
     )
+    celery_app.steps["worker"].add(RetentionScheduler)
     celery_app.worker_main(
         ["--quiet", "worker", "--without-gossip", "--without-mingle", "--without-heartbeat"]
     )
-
-
-def run_scheduler() -> None:
-    """The schedule is in wall-clock time, so it needs no state file to survive a restart."""
-    celery_app = create_celery_app(Settings())
-    celery_app.conf.beat_schedule = RETENTION_SCHEDULE
-    celery_app.start(["--quiet", "beat", "--scheduler=celery.beat:Scheduler"])

@@ -93,11 +93,13 @@ def test_skipping_one_quality_check_keeps_the_others(device):
     assert response.json()["zone"] == "temples"
 
 
-def test_identical_request_returns_the_stored_result_without_a_second_job(device, scan, stored):
+def test_identical_request_returns_the_stored_result_without_a_second_job(
+    device, scan, stored_data
+):
     first_response = device.analyse_scan(scan)
 
     assert device.analyse_scan(scan).json() == first_response.json()
-    assert stored.select_column(Analysis.attempt) == [1]
+    assert stored_data.select_column(Analysis.attempt) == [1]
 
 
 def test_scorer_error_returns_500(device, scan, scorer):
@@ -160,6 +162,15 @@ def test_invalid_body_returns_422_that_names_the_field(device, scan, fields, exp
 
     assert response.status_code == 422
     assert response.json()["message"].startswith(f"{expected_location}: ")
+
+
+def test_form_encoded_body_returns_422_that_names_the_content_type(client, device, scan):
+    response = client.post(
+        f"/v1/scans/{scan.id}/analyse", data=scan.handles, headers=device.headers
+    )
+
+    assert response.status_code == 422
+    assert "Content-Type: application/json" in response.json()["message"]
 
 
 def test_analyse_rejects_a_body_over_16_kilobytes(device, scan):

@@ -1,10 +1,8 @@
-from contextlib import closing
 from uuid import uuid4
 
 from harness.device import DeviceClient, generate_id
 from harness.processes import wait_until
 from tests.support.factories import create_photo, create_photos
-from whorl.broker import Broker
 
 
 def upload_any_photo(device):
@@ -54,19 +52,18 @@ def test_analysis_without_a_worker_times_out_with_503_and_retry_after(start_api)
     assert response.headers["Retry-After"] == "5"
 
 
-def test_full_queue_returns_503_and_stores_no_analysis(start_api, override_settings, stored):
+def test_full_queue_returns_503_and_stores_no_analysis(start_api, broker, stored_data):
     device = start_api(max_queue_length=1)
-    with closing(Broker(override_settings())) as broker:
-        broker.enqueue_analysis(uuid4())
+    broker.enqueue_analysis(uuid4())
 
     response = device.analyse_scan(device.upload_scan(create_photos()))
 
     assert (response.status_code, response.json()["code"]) == (503, "queue_full")
-    assert "analyses" not in stored.count_rows()
+    assert "analyses" not in stored_data.count_rows()
 
 
 def test_waiting_requests_hold_no_thread_or_database_connection(
-    client, device, scan, scorer, stored, executor
+    client, device, scan, scorer, stored_data, executor
 ):
     request_count = 45  # More than the API's 40 threads and 10 connections.
     scorer.block_measurements()
@@ -74,7 +71,7 @@ def test_waiting_requests_hold_no_thread_or_database_connection(
         executor.submit(device.analyse_scan, scan, previousScores={"crown": index})
         for index in range(request_count)
     ]
-    wait_until(lambda: stored.count_rows().get("analyses") == request_count)
+    wait_until(lambda: stored_data.count_rows().get("analyses") == request_count)
 
     readiness_response = client.get("/ready")
     scorer.resume_measurements()

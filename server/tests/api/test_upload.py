@@ -22,18 +22,18 @@ def test_upload_returns_a_handle(device):
     assert response.json()["remoteHandle"].startswith("obj_")
 
 
-def test_upload_stores_the_downscaled_photo(device, stored):
+def test_upload_stores_the_downscaled_photo(device, stored_data):
     device.upload_photo(SCAN_ID, "crown", create_photo(size=(1536, 2048)))
 
-    with Image.open(stored.list_files()[0]) as image:
+    with Image.open(stored_data.list_files()[0]) as image:
         assert image.size == (768, 1024)
 
 
-def test_upload_accepts_a_multipart_field_named_photo(client, device, stored):
+def test_upload_accepts_a_multipart_field_named_photo(client, device, stored_data):
     response = client.post(UPLOAD_PATH, files={"photo": create_photo()}, headers=device.headers)
 
     assert response.status_code == 200
-    assert len(stored.list_files()) == 1
+    assert len(stored_data.list_files()) == 1
 
 
 def test_upload_rejects_multipart_without_a_photo_field(client, device):
@@ -57,47 +57,49 @@ def test_second_upload_of_a_zone_returns_a_new_handle(device, scan):
     assert response.json()["remoteHandle"] != scan.handles["crown"]
 
 
-def test_second_upload_of_a_zone_deletes_the_first_photo(device, scan, stored):
+def test_second_upload_of_a_zone_deletes_the_first_photo(device, scan, stored_data):
     device.upload_photo(scan.id, "crown", create_photo())
 
-    assert len(stored.list_files()) == 3
-    assert stored.find_orphans() == set()
+    assert len(stored_data.list_files()) == 3
+    assert stored_data.find_orphans() == set()
 
 
-def test_upload_with_another_devices_scan_id_creates_a_separate_scan(scan, other_device, stored):
+def test_upload_with_another_devices_scan_id_creates_a_separate_scan(
+    scan, other_device, stored_data
+):
     other_device.upload_photo(scan.id, "crown", create_photo())
 
-    assert stored.count_rows() == {"devices": 2, "scans": 2, "photos": 4}
+    assert stored_data.count_rows() == {"devices": 2, "scans": 2, "photos": 4}
 
 
-def test_device_row_holds_the_sha256_of_the_device_id(device, scan, stored):
+def test_device_row_holds_the_sha256_of_the_device_id(device, scan, stored_data):
     expected_hash = hashlib.sha256(device.id.encode()).hexdigest()
 
-    assert stored.select_column(Device.device_hash) == [expected_hash]
+    assert stored_data.select_column(Device.device_hash) == [expected_hash]
 
 
-def test_device_id_is_case_insensitive(client, device, scan, stored):
+def test_device_id_is_case_insensitive(client, device, scan, stored_data):
     DeviceClient(client, device.id.upper()).upload_photo(generate_id(), "crown", create_photo())
 
-    assert stored.count_rows()["devices"] == 1
+    assert stored_data.count_rows()["devices"] == 1
 
 
 @pytest.mark.parametrize("headers", [{}, {"X-Device-Id": ""}, {"X-Device-Id": "phone-1"}])
-def test_upload_rejects_a_missing_or_malformed_device_id(client, stored, headers):
+def test_upload_rejects_a_missing_or_malformed_device_id(client, stored_data, headers):
     response = client.post(UPLOAD_PATH, content=create_photo(), headers=headers)
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_device_id")
-    assert stored.is_empty()
+    assert stored_data.is_empty()
 
 
-def test_upload_names_the_valid_zones_for_an_unknown_zone(device, stored):
+def test_upload_names_the_valid_zones_for_an_unknown_zone(device, stored_data):
     response = device.upload_photo(SCAN_ID, "nape", create_photo())
 
     assert response.status_code == 422
     assert response.json()["message"] == (
         "query.zone: Input should be 'hairline', 'crown' or 'temples'"
     )
-    assert stored.is_empty()
+    assert stored_data.is_empty()
 
 
 def test_upload_rejects_a_scan_id_that_is_not_a_uuid(device):
@@ -119,11 +121,11 @@ def test_upload_rejects_a_scan_id_that_is_not_a_uuid(device):
         ),
     ],
 )
-def test_upload_of_an_undecodable_photo_stores_no_scan(device, stored, content, expected):
+def test_upload_of_an_undecodable_photo_stores_no_scan(device, stored_data, content, expected):
     response = device.upload_photo(SCAN_ID, "crown", content)
 
     assert (response.status_code, response.json()["code"]) == expected
-    assert (stored.count_rows(), stored.list_files()) == ({"devices": 1}, [])
+    assert (stored_data.count_rows(), stored_data.list_files()) == ({"devices": 1}, [])
 
 
 def test_upload_accepts_a_body_of_exactly_10_megabytes(device):

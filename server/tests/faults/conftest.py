@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.faulty_storage import FaultyStorage
-from tests.support.tcp_proxy import TcpProxy, serve_in_thread
+from tests.support.server_thread import serve_in_thread
+from tests.support.tcp_proxy import TcpProxy
 
 
 @pytest.fixture

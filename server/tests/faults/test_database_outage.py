@@ -38,7 +38,7 @@ def test_first_request_after_a_database_restart_succeeds(device, scan, database_
 
 
 def test_upload_whose_commit_fails_leaves_no_object(
-    device, database_proxy, storage, stored, executor
+    device, database_proxy, storage, stored_data, executor
 ):
     storage.write_allowed.clear()
     future = executor.submit(device.upload_photo, generate_id(), "crown", create_photo())
@@ -48,11 +48,11 @@ def test_upload_whose_commit_fails_leaves_no_object(
     storage.write_allowed.set()
 
     assert future.result().status_code == 503
-    assert stored.list_files() == []
+    assert stored_data.list_files() == []
 
 
 def test_retry_succeeds_after_the_database_was_unreachable_during_a_job(
-    device, scan, start_worker, database_proxy, scorer, stored, executor
+    device, scan, start_worker, database_proxy, scorer, stored_data, executor
 ):
     worker = start_worker(database_url=database_proxy.url)
     scorer.block_measurements()
@@ -63,7 +63,7 @@ def test_retry_succeeds_after_the_database_was_unreachable_during_a_job(
     worker.wait_for_log("OperationalError")
 
     database_proxy.restore_service()
-    stored.expire_leases()
+    stored_data.expire_leases()
 
     assert device.analyse_scan(scan).status_code == 200
-    assert stored.select_column(Analysis.status) == ["complete"]
+    assert stored_data.select_column(Analysis.status) == ["complete"]

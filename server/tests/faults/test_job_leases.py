@@ -27,10 +27,10 @@ def test_job_with_a_valid_lease_cannot_be_claimed_again(resources, analysis_id):
     assert claim_job(resources.engine, analysis_id, lease_seconds=600) is None
 
 
-def test_attempt_that_lost_its_lease_cannot_overwrite_the_next(resources, analysis_id, stored):
+def test_attempt_that_lost_its_lease_cannot_overwrite_the_next(resources, analysis_id, stored_data):
     stale_job = claim_job(resources.engine, analysis_id, lease_seconds=0)
     claim_job(resources.engine, analysis_id, lease_seconds=600)
 
     fail_job(resources.engine, stale_job, ServiceError(ErrorCode.ANALYSIS_FAILED, "stale"))
 
-    assert stored.select_column(Analysis.status) == ["running"]
+    assert stored_data.select_column(Analysis.status) == ["running"]

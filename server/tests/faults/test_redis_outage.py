@@ -6,8 +6,7 @@ import pytest
 from harness.isolation import delete_queue_keys
 from harness.processes import wait_until
 from tests.support.factories import create_photos
-from whorl.api.error_handlers import BROKER_ERRORS
-from whorl.broker import Broker
+from whorl.broker import BROKER_ERRORS, Broker
 
 
 @pytest.fixture
@@ -45,14 +44,14 @@ def test_enqueue_raises_instead_of_blocking_while_redis_is_unresponsive(
     assert isinstance(error, BROKER_ERRORS)
 
 
-def test_erase_succeeds_while_redis_is_unreachable(device, scan, redis_proxy, stored):
+def test_erase_succeeds_while_redis_is_unreachable(device, scan, redis_proxy, stored_data):
     redis_proxy.drop_connections()
 
     assert device.erase_data().status_code == 204
-    assert stored.is_empty()
+    assert stored_data.is_empty()
 
 
-def test_retry_succeeds_once_redis_is_back(device, scan, start_worker, redis_proxy, stored):
+def test_retry_succeeds_once_redis_is_back(device, scan, start_worker, redis_proxy, stored_data):
     worker = start_worker(redis_url=redis_proxy.url)
     redis_proxy.drop_connections()
     device.analyse_scan(scan)
@@ -61,7 +60,7 @@ def test_retry_succeeds_once_redis_is_back(device, scan, start_worker, redis_pro
     redis_proxy.restore_service()
 
     assert device.analyse_scan(scan).status_code == 200
-    assert stored.count_rows() == {"devices": 1, "scans": 1, "photos": 3, "analyses": 1}
+    assert stored_data.count_rows() == {"devices": 1, "scans": 1, "photos": 3, "analyses": 1}
 
 
 def test_first_request_after_a_redis_restart_replaces_stale_connections(
@@ -77,13 +76,12 @@ def test_first_request_after_a_redis_restart_replaces_stale_connections(
 
 
 def test_retry_succeeds_after_redis_lost_the_queued_message(
-    start_api, start_worker, override_settings, executor
+    start_api, start_worker, override_settings, broker, executor
 ):
     device = start_api()
     scan = device.upload_scan(create_photos())
     executor.submit(device.analyse_scan, scan)
-    with closing(Broker(override_settings())) as broker:
-        wait_until(broker.get_queue_length)
+    wait_until(broker.get_queue_length)
 
     delete_queue_keys(override_settings().queue_name)
     start_worker()

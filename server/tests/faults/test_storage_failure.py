@@ -10,14 +10,14 @@ def device(start_api, storage, settings, worker):
 
 
 def test_upload_to_a_full_disk_returns_503_and_leaves_no_partial_file(
-    device, scan, storage, stored
+    device, scan, storage, stored_data
 ):
     storage.is_full = True
 
     response = device.upload_photo(scan.id, "crown", create_photo())
 
     assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
-    assert stored.find_orphans() == set()
+    assert stored_data.find_orphans() == set()
 
 
 def test_failed_replacement_keeps_the_acknowledged_photo(device, scan, storage):
@@ -28,13 +28,13 @@ def test_failed_replacement_keeps_the_acknowledged_photo(device, scan, storage):
     assert extract_scores(device.analyse_scan(scan))["crown"] == 50
 
 
-def test_upload_succeeds_once_the_disk_has_space(device, scan, storage, stored):
+def test_upload_succeeds_once_the_disk_has_space(device, scan, storage, stored_data):
     storage.is_full = True
     device.upload_photo(scan.id, "crown", create_photo())
     storage.is_full = False
 
     assert device.upload_photo(scan.id, "crown", create_photo()).status_code == 200
-    assert stored.find_orphans() == set()
+    assert stored_data.find_orphans() == set()
 
 
 def test_erase_returns_503_when_objects_cannot_be_deleted(device, scan, storage):
@@ -43,17 +43,17 @@ def test_erase_returns_503_when_objects_cannot_be_deleted(device, scan, storage)
     assert device.erase_data().status_code == 503
 
 
-def test_erase_succeeds_on_retry_once_objects_can_be_deleted(device, scan, storage, stored):
+def test_erase_succeeds_on_retry_once_objects_can_be_deleted(device, scan, storage, stored_data):
     storage.is_read_only = True
     device.erase_data()
     storage.is_read_only = False
 
     assert device.erase_data().status_code == 204
-    assert stored.is_empty()
+    assert stored_data.is_empty()
 
 
-def test_analyse_returns_404_when_an_object_was_lost(device, scan, stored):
-    next(path for path in stored.list_files() if path.stem == scan.handles["crown"]).unlink()
+def test_analyse_returns_404_when_an_object_was_lost(device, scan, stored_data):
+    next(path for path in stored_data.list_files() if path.stem == scan.handles["crown"]).unlink()
 
     response = device.analyse_scan(scan)
 

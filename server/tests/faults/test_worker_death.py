@@ -12,21 +12,21 @@ EXPECTED_SCORES = {"hairline": 40, "crown": 50, "temples": 60}
 
 
 def test_waiting_request_succeeds_after_its_worker_process_is_killed(
-    device, scan, scorer, stored, executor
+    device, scan, scorer, stored_data, executor
 ):
     scorer.block_measurements()
     future = executor.submit(device.analyse_scan, scan)
 
     os.kill(scorer.wait_until_blocked(), signal.SIGKILL)
     scorer.resume_measurements()
-    stored.expire_leases()
+    stored_data.expire_leases()
 
     assert extract_scores(future.result()) == EXPECTED_SCORES
-    assert stored.select_column(Analysis.attempt) == [2]
+    assert stored_data.select_column(Analysis.attempt) == [2]
 
 
 def test_retry_succeeds_after_the_whole_worker_is_killed(
-    device, scan, start_api, start_worker, scorer, stored
+    device, scan, start_api, start_worker, scorer, stored_data
 ):
     killed_worker = start_worker()
     first_attempt_device = start_api(analysis_timeout_seconds=1)
@@ -37,10 +37,10 @@ def test_retry_succeeds_after_the_whole_worker_is_killed(
 
     killed_worker.kill()
     scorer.resume_measurements()
-    stored.expire_leases()
+    stored_data.expire_leases()
 
     assert extract_scores(device.analyse_scan(scan)) == EXPECTED_SCORES
-    assert stored.select_column(Analysis.attempt) == [2]
+    assert stored_data.select_column(Analysis.attempt) == [2]
 
 
 def test_job_that_hangs_is_killed_at_its_time_limit_and_runs_again(

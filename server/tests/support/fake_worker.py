@@ -2,11 +2,12 @@
 
 import os
 import sys
+from contextlib import contextmanager
 from dataclasses import dataclass
 from functools import partial
 from pathlib import Path
 
-from harness.processes import wait_until
+from harness.processes import run_worker_process, wait_until
 from tests.support.factories import create_measurement
 from whorl.analysis.types import RejectionReason
 
@@ -52,8 +53,12 @@ class FakeScorer:
         return self.control_directory / "fail"
 
 
-def build_worker_command(scorer):
-    return ("tests.support.fake_worker", str(scorer.control_directory))
+@contextmanager
+def run_fake_worker(settings, scorer):
+    """Yield the worker once its first retention run, which could race with a test, has ended."""
+    with run_worker_process(settings, (__name__, str(scorer.control_directory))) as worker:
+        worker.wait_for_log("orphaned_objects_deleted")
+        yield worker
 
 
 if __name__ == "__main__":

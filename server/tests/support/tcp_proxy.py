@@ -3,7 +3,7 @@
 import socket
 import socketserver
 import threading
-from contextlib import contextmanager, suppress
+from contextlib import suppress
 
 from sqlalchemy import make_url
 
@@ -60,14 +60,3 @@ class TcpProxy(socketserver.ThreadingTCPServer):
 def _shut_down_socket(connection):
     with suppress(OSError):
         connection.shutdown(socket.SHUT_RDWR)
-
-
-@contextmanager
-def serve_in_thread(server):
-    """Run a `socketserver` server until the context ends."""
-    with server:
-        threading.Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
-        try:
-            yield server
-        finally:
-            server.shutdown()

@@ -2,8 +2,6 @@
 
 from typing import Any
 
-import kombu.exceptions
-import redis
 import sqlalchemy.exc
 import structlog
 from fastapi import FastAPI
@@ -17,6 +15,7 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
+from whorl.broker import BROKER_ERRORS
 from whorl.errors import ErrorCode, ServiceError
 from whorl.schemas import ErrorResponse
 
@@ -25,7 +24,6 @@ logger = structlog.stdlib.get_logger()
 DEFAULT_RETRY_AFTER_SECONDS = 5
 MAX_REPORTED_VIOLATIONS = 5
 DATABASE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
-BROKER_ERRORS = (redis.RedisError, kombu.exceptions.OperationalError)
 
 STATUS_BY_CODE = {
     ErrorCode.ROUTE_NOT_FOUND: 404,
@@ -138,6 +136,11 @@ def _convert_validation_error(exception: ValidationException) -> ServiceError:
     if any(violation["loc"][0] == "header" for violation in violations):
         return ServiceError(
             ErrorCode.INVALID_DEVICE_ID, "The X-Device-Id header is missing or is not a UUID."
+        )
+    if any(violation["loc"] == ("body",) for violation in violations):
+        return ServiceError(
+            ErrorCode.INVALID_REQUEST,
+            "The body must be a JSON object, with Content-Type: application/json.",
         )
     descriptions = [
         f"{'.'.join(map(str, violation['loc']))}: {violation['msg']}"

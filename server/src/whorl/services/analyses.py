@@ -59,7 +59,10 @@ def poll_analysis(resources: Resources, analysis_id: UUID) -> AnalysisResponse |
     A job whose worker died is enqueued again.
     """
     statement = select(
-        Analysis.status, Analysis.result, Analysis.failure, LEASE_HAS_EXPIRED.label("is_abandoned")
+        Analysis.status,
+        Analysis.result,
+        Analysis.failure,
+        LEASE_HAS_EXPIRED.label("has_lease_expired"),
     ).where(Analysis.id == analysis_id)
     with resources.engine.begin() as connection:
         row = connection.execute(statement).one_or_none()
@@ -70,7 +73,7 @@ def poll_analysis(resources: Resources, analysis_id: UUID) -> AnalysisResponse |
         return AnalysisResponse.model_validate(row.result)
     if row.status is AnalysisStatus.FAILED:
         raise JobFailure.model_validate(row.failure).to_error()
-    if row.is_abandoned:
+    if row.has_lease_expired:
         logger.warning("analysis_lease_expired", analysis_id=str(analysis_id))
         resources.broker.enqueue_analysis(analysis_id)
     return None
@@ -89,7 +92,7 @@ def find_latest_status(engine: Engine, scan_row_id: int) -> AnalysisStatus | Non
 def _upsert_analysis(
     connection: Connection, scan_row_id: int, request: AnalysisRequest, first_uploaded_at: datetime
 ) -> Submission:
-    """Insert a queued row. An existing row is queued again only if it failed or was abandoned."""
+    """Insert a queued row. An existing row is queued again if it failed or its lease expired."""
     document = request.model_dump(mode="json")
     request_hash = hashlib.sha256(json.dumps(document, sort_keys=True).encode()).hexdigest()
     connection.execute(

@@ -41,4 +41,4 @@ class PhotoStorage(Protocol):
 
 
 def delete_prefix(storage: PhotoStorage, prefix: str) -> None:
-    storage.delete_objects([stored.key for stored in storage.list_objects(prefix)])
+    storage.delete_objects([stored_object.key for stored_object in storage.list_objects(prefix)])
