@@ -29,12 +29,12 @@ export function stubPickedFile({ documentPicker, files }, bytes) {
   return file;
 }
 
-export function readManifest(backupBytes) {
+export function parseBackupManifest(backupBytes) {
   return JSON.parse(strFromU8(unzipSync(backupBytes)[MANIFEST_NAME]));
 }
 
 export function editManifest(backupBytes, mutateManifest) {
-  const manifest = readManifest(backupBytes);
+  const manifest = parseBackupManifest(backupBytes);
   mutateManifest(manifest);
   return zipSync({
     ...unzipSync(backupBytes),

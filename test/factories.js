@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { v4 as generateUuid } from 'uuid';
 import { mapZones } from '../src/domain/zones';
 import { createEntityState } from '../src/store/entityState';
@@ -36,7 +37,7 @@ export function createZoneResult(overrides) {
 }
 
 /** @returns {import('../src/domain/types').ScanFailure} */
-export function createFailure(overrides) {
+function createFailure(overrides) {
   return {
     reason: 'server_error',
     zone: null,
@@ -83,11 +84,6 @@ export function createScan({
   };
 }
 
-const sortByField = (entities, field) =>
-  [...entities].sort((first, second) =>
-    first[field].localeCompare(second[field]),
-  );
-
 /**
  * The state of an onboarded free user. `scans`, `treatments` and
  * `importedPhotos` are arrays; any other slice is merged into its default.
@@ -110,8 +106,8 @@ export function createState({
       hasSubscribed: hasPlus,
       checkedAt: `${TODAY}T09:00:00.000Z`,
     },
-    importedPhotos: createEntityState(sortByField(importedPhotos, 'localDate')),
-    scans: createEntityState(sortByField(scans, 'takenAt')),
+    importedPhotos: createEntityState(sortBy(importedPhotos, 'localDate')),
+    scans: createEntityState(sortBy(scans, 'takenAt')),
     session: { today: TODAY, notificationPermission: 'granted' },
     settings: { scanWeekday: 5 },
     treatments: createEntityState(treatments),

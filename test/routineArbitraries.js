@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addDays } from '../src/domain/dates';
-import { ALL_WEEKDAYS } from '../src/domain/treatmentSchedule';
+import { ALL_WEEKDAYS } from '../src/domain/routine/treatmentSchedule';
 
 export const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 100 };
 

@@ -1,15 +1,15 @@
-import { writeDoseIndexes } from '../src/domain/checkIns';
 import {
   getDayOfMonth,
   getMonth,
   getWeekday,
   listDates,
 } from '../src/domain/dates';
+import { writeDoseIndexes } from '../src/domain/routine/checkIns';
 import {
   ALL_WEEKDAYS,
   countDueDoses,
   listDoseIndexes,
-} from '../src/domain/treatmentSchedule';
+} from '../src/domain/routine/treatmentSchedule';
 
 /** An active treatment. `fromDate`, `weekdays` and `dosesPerDay` set its one schedule. */
 export function createTreatment({

@@ -1,4 +1,4 @@
-import { buildScoredScans } from '../src/domain/scanHistory';
+import { buildScoredScans } from '../src/domain/scan/scanHistory';
 import { createPhoto, createScan, createState } from './factories';
 
 /** A week before `TODAY`. */

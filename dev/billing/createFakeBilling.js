@@ -1,6 +1,15 @@
 import dayjs from 'dayjs';
 import { TRIAL_DAYS } from '../../src/domain/entitlement';
-import { createBillingControls } from './createBillingControls';
+import { createMemoryStore } from '../createMemoryStore';
+
+export const DEFAULT_BILLING_CONTROLS = {
+  /** 'free', 'trial', 'paid' or 'expired'. */
+  entitlement: 'free',
+  /** 'success', 'cancel', 'pending', 'failure' or 'unreachable'. */
+  billingOutcome: 'success',
+  /** Whether a new subscriber gets the trial. */
+  hasTrial: true,
+};
 
 const DAYS_UNTIL_EXPIRY = { trial: TRIAL_DAYS, paid: 30, expired: -1 };
 
@@ -12,7 +21,7 @@ const DAYS_UNTIL_EXPIRY = { trial: TRIAL_DAYS, paid: 30, expired: -1 };
  */
 export function createFakeBilling({
   clock,
-  controls = createBillingControls(),
+  controls = createMemoryStore(DEFAULT_BILLING_CONTROLS),
 }) {
   function assertReachable() {
     if (controls.getState().billingOutcome === 'unreachable') {

@@ -4,7 +4,7 @@ const FACING_MODES = { front: 'user', back: 'environment' };
 
 const stopStream = stream => stream?.getTracks().forEach(track => track.stop());
 
-// The live picture of the computer's camera.
+/** The live picture of the computer's camera. */
 export default function WebcamVideo({ ref, lens, isActive, onReady, onError }) {
   const reportError = useEffectEvent(error => onError(error));
 

@@ -46,7 +46,7 @@ function listOptions(date, { unit, format, first, last }) {
   }));
 }
 
-// A sheet with scrolling wheels, in place of the system's date and time picker.
+/** A sheet with scrolling wheels, in place of the system's date and time picker. */
 export default function DateTimePicker({
   mode,
   title,

@@ -4,7 +4,7 @@ import './pager.css';
 
 const MIN_SWIPE_DISTANCE = 48;
 
-// Pages that are swiped with a finger or a mouse.
+/** Pages that are swiped with a finger or a mouse. */
 export default function Pager({ pageIndex, onPageChange, children, style }) {
   const pages = Children.toArray(children);
   const [dragDistance, setDragDistance] = useState(0);

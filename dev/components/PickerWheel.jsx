@@ -4,7 +4,7 @@ import { useLayoutEffect, useRef } from 'react';
 const ROW_HEIGHT = 44;
 const KEY_STEPS = { ArrowUp: -1, ArrowDown: 1 };
 
-// One scrolling column of the date and time picker.
+/** One scrolling column of the date and time picker. */
 export default function PickerWheel({ label, options, value, onChange }) {
   const listRef = useRef(null);
   const selectedIndex = options.findIndex(option => option.value === value);

@@ -5,7 +5,7 @@ import { useSharedStore } from '../preview/useSharedStore';
 const REMINDER_KINDS = ['scan', 'routine'];
 const VISIBLE_CALL_COUNT = 3;
 
-// The next reminder of each kind, and the latest haptic, speech and system calls.
+/** The next reminder of each kind, and the latest haptic, speech and system calls. */
 export default function ActivitySection({ onReminderPress }) {
   const { calls, reminders } = useSharedStore(activity);
   const nextReminders = REMINDER_KINDS.flatMap(

@@ -18,7 +18,7 @@ const TRIAL_OPTIONS = [
   [false, 'Not eligible'],
 ];
 
-// What the fake app store answers.
+/** What the fake app store answers. */
 export default function BillingSection() {
   return (
     <section>

@@ -24,7 +24,7 @@ async function choosePhoto(zone) {
   }
 }
 
-// What the camera stand-in shows.
+/** What the camera stand-in shows. */
 export default function CameraSection() {
   const { cameraPhotoUrls } = useSharedStore(controls);
 

@@ -2,7 +2,7 @@ import { controls } from '../preview/stores';
 import { useSharedStore } from '../preview/useSharedStore';
 import SegmentedControl from './SegmentedControl';
 
-// A choice that edits the control `name`.
+/** A choice that edits the control `name`. */
 export default function ControlField({ name, label, options }) {
   const state = useSharedStore(controls);
 

@@ -25,7 +25,7 @@ function createDemoScenario() {
   };
 }
 
-// Replaces the contents of the simulated phone, or restarts the app.
+/** Replaces the contents of the simulated phone, or restarts the app. */
 export default function DataSection({ onRestart }) {
   function loadScenario(scenario) {
     sessionStorage.setItem(PENDING_SCENARIO_KEY, JSON.stringify(scenario));

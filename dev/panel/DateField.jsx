@@ -8,7 +8,7 @@ function setNow(date) {
   }
 }
 
-// Moves the phone's clock by whole days.
+/** Moves the phone's clock by whole days. */
 export default function DateField() {
   const { clockOffsetMs } = useSharedStore(controls);
   const now = dayjs().add(clockOffsetMs, 'ms');

@@ -10,7 +10,7 @@ const FAULT_LABELS = {
   'sharing.shareFile': 'Sharing',
 };
 
-// Makes a service call reject.
+/** Makes a service call reject. */
 export default function FaultsSection() {
   const { failingCalls } = useSharedStore(controls);
 

@@ -7,7 +7,7 @@ const PERMISSIONS = Object.entries({
 });
 const ANSWERS = Object.entries({ granted: 'Allow', denied: 'Deny' });
 
-// The phone's permission settings.
+/** The phone's permission settings. */
 export default function PermissionsSection() {
   return (
     <section>

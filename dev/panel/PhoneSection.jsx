@@ -13,7 +13,7 @@ const SIZE_OPTIONS = Object.values(SCREEN_SIZES).map(size => [
   `${size.width} × ${size.height}`,
 ]);
 
-// The phone's network, clock and display.
+/** The phone's network, clock and display. */
 export default function PhoneSection({ display, onDisplayChange }) {
   return (
     <section>

@@ -17,7 +17,7 @@ const COLORS = { light: lightColors, dark: darkColors };
 // The bezel and the page margin, above and below.
 const PHONE_MARGIN = 64;
 
-// The app in a phone frame, beside the control panel.
+/** The app in a phone frame, beside the control panel. */
 export default function PreviewPage() {
   const frameRef = useRef(null);
   const [display, setDisplay] = useState({

@@ -1,6 +1,6 @@
 import { useId } from 'react';
 
-// A labelled choice. `options` is a list of `[value, text]` pairs.
+/** A labelled choice. `options` is a list of `[value, text]` pairs. */
 export default function SegmentedControl({ label, options, value, onChange }) {
   const name = useId();
 

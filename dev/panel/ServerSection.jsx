@@ -11,7 +11,7 @@ const SWITCH_OPTIONS = [
   [{ unusableZone: 'crown' }, 'Unusable'],
 ];
 
-// The default switches of the stand-in server.
+/** The default switches of the stand-in server. */
 export default function ServerSection() {
   const [switches, setSwitches] = useState(SWITCH_OPTIONS[0][0]);
 

@@ -17,7 +17,7 @@ function getSystemBarInsets(width) {
     : EDGE_TO_EDGE_INSETS;
 }
 
-// Supplies a phone's safe area and draws its status bar and home indicator.
+/** Supplies a phone's safe area and draws its status bar and home indicator. */
 export default function PhoneScreen({ hasSystemBars, clock, children }) {
   const { width, height } = useWindowDimensions();
   const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);

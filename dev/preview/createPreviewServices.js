@@ -30,6 +30,7 @@ import { activity, controls } from './stores';
  * @returns {Promise<import('../../src/services/types').Services>}
  */
 export async function createPreviewServices(serverKind) {
+  const clock = createClock({ controls });
   const blobUris = createBlobUris(URL);
   const files = await createFiles({ blobStore, blobUris });
 
@@ -37,16 +38,13 @@ export async function createPreviewServices(serverKind) {
     {
       ...createRecordingServices({ activity }),
       appInfo: { getVersion: () => version },
-      billing: createFakeBilling({
-        controls,
-        clock: createClock({ controls }),
-      }),
+      billing: createFakeBilling({ controls, clock }),
       camera: createCamera({ controls }),
       cameraView: {
         capturePhoto: async element =>
           blobUris.createUri(await capturePhoto(element)),
       },
-      clock: createClock({ controls }),
+      clock,
       documentPicker: createDocumentPicker({ chooseFiles, blobUris }),
       files,
       imageResizer: createImageResizer({

@@ -1,3 +1,4 @@
+import { DEFAULT_BILLING_CONTROLS } from '../billing/createFakeBilling';
 import { createSharedStore } from './createSharedStore';
 
 export const DEFAULT_CONTROLS = {
@@ -13,11 +14,7 @@ export const DEFAULT_CONTROLS = {
   cameraSource: 'medium',
   /** By zone. A URL takes precedence over `cameraSource`. */
   cameraPhotoUrls: {},
-  /** 'free', 'trial', 'paid' or 'expired'. */
-  entitlement: 'free',
-  /** 'success', 'cancel', 'pending', 'failure' or 'unreachable'. */
-  billingOutcome: 'success',
-  hasTrial: true,
+  ...DEFAULT_BILLING_CONTROLS,
   /** Names such as 'stateStorage.setMany'; see `injectFaults`. */
   failingCalls: [],
   throwingCalls: [],

@@ -1,3 +1,5 @@
+import mapValues from 'lodash/mapValues';
+
 function waitUntil(controls, isSatisfied) {
   return new Promise(resolve => {
     const unsubscribe = controls.subscribe(() => {
@@ -27,12 +29,6 @@ function wrapMethod(controls, callName, method) {
     }
     return method(...args);
   };
-}
-
-function mapValues(object, transform) {
-  return Object.fromEntries(
-    Object.entries(object).map(([key, value]) => [key, transform(value, key)]),
-  );
 }
 
 /**

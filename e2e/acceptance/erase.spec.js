@@ -1,5 +1,5 @@
 import { createScan, createState } from '../../test/factories';
-import { startErase } from '../support/erase';
+import { startErase } from '../support/dataSteps';
 import { expect, test } from '../support/fixtures';
 
 test(

@@ -1,5 +1,6 @@
 import { createScan, createState } from '../../test/factories';
 import { expect, test } from '../support/fixtures';
+import { pressButtons } from '../support/interactions';
 
 test(
   'shows the paywall when a free user with a baseline starts a scan',
@@ -7,7 +8,7 @@ test(
   async ({ page, phone }) => {
     await phone.openApp({ state: createState({ scans: [createScan()] }) });
 
-    await page.getByRole('button', { name: 'Start scan' }).click();
+    await pressButtons(page, 'Start scan');
 
     await expect(
       page.getByRole('heading', { name: 'Whorl Plus' }),

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { pressButtons } from '../support/interactions';
 
 test(
   'a fresh install leads through onboarding to an empty Home',
@@ -6,11 +7,14 @@ test(
   async ({ page, phone }) => {
     await phone.openApp();
 
-    await page.getByRole('button', { name: 'Get started' }).click();
-    await page.getByRole('button', { name: 'I understand' }).click();
-    await page.getByRole('button', { name: 'Continue' }).click();
-    await page.getByRole('button', { name: 'Skip for now' }).click();
-    await page.getByRole('button', { name: 'Turn on reminders' }).click();
+    await pressButtons(
+      page,
+      'Get started',
+      'I understand',
+      'Continue',
+      'Skip for now',
+      'Turn on reminders',
+    );
 
     await expect(page.getByText('Take your baseline scan')).toBeVisible();
     await expect(page.getByText(/^\d{1,3}$/)).toHaveCount(0);

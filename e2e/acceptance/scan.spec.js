@@ -2,14 +2,8 @@ import { createState } from '../../test/factories';
 import { createSecondWeekState } from '../../test/scanFactories';
 import { expect, test } from '../support/fixtures';
 import { dragAcross } from '../support/gestures';
-import {
-  captureZones,
-  getButton,
-  getHeading,
-  getZoneResult,
-  pressButtons,
-  readScores,
-} from '../support/scanSteps';
+import { getButton, getHeading, pressButtons } from '../support/interactions';
+import { captureZones, getZoneResult, readScores } from '../support/scanSteps';
 
 test.describe('scans', { tag: '@acceptance' }, () => {
   test('a first scan is a baseline with three scores and no deltas', async ({

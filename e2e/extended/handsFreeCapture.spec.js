@@ -1,12 +1,8 @@
 import { createScan, createState } from '../../test/factories';
 import { createCapturingScan, LAST_WEEK } from '../../test/scanFactories';
 import { expect, test } from '../support/fixtures';
-import {
-  captureZones,
-  getButton,
-  getZoneResult,
-  pressButtons,
-} from '../support/scanSteps';
+import { getButton, pressButtons } from '../support/interactions';
+import { captureZones, getZoneResult } from '../support/scanSteps';
 
 async function listSpokenTexts(phone) {
   const { calls } = await phone.getActivity();

@@ -3,11 +3,11 @@ import {
   chooseImportZone,
   openSettingsRow,
   pickFiles,
-} from '../support/dataFlows';
+} from '../support/dataSteps';
 import { expect, test } from '../support/fixtures';
 import { pickDate } from '../support/gestures';
+import { openTab, pressButtons } from '../support/interactions';
 import { readPdf } from '../support/readPdf';
-import { pressButtons } from '../support/scanSteps';
 
 test(
   'earlier photos join the timeline with their dates',
@@ -23,14 +23,11 @@ test(
       'dev/camera/heads/crown-medium.jpg',
     ]);
     await expect(page.getByText('14 March 2026')).toBeVisible();
-    await page
-      .getByRole('button', { name: 'Date of photo 2, No date' })
-      .click();
+    await pressButtons(page, 'Date of photo 2, No date');
     await pickDate(page, '2026-09-01');
     await chooseImportZone(page, 1, 'Crown');
     await chooseImportZone(page, 2, 'Crown');
-    await page.getByRole('button', { name: 'Import 2 photos' }).click();
-    await page.getByRole('button', { name: 'See your timeline' }).click();
+    await pressButtons(page, 'Import 2 photos', 'See your timeline');
 
     await expect(
       page.getByRole('checkbox', { name: '1 September 2026, Imported' }),
@@ -58,7 +55,7 @@ test(
     await pressButtons(page, 'Import 1 photo', 'See your timeline');
     await phone.restartApp();
 
-    await page.getByRole('tab', { name: 'Progress' }).click();
+    await openTab(page, 'Progress');
     await pressButtons(page, /^Compare/);
     await expect(page.getByText('Imported photos have no score')).toBeVisible();
 

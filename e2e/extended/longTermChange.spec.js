@@ -2,6 +2,7 @@ import { createTreatment } from '../../test/routineFactories';
 import { expect, test } from '../support/fixtures';
 import { dragAcross } from '../support/gestures';
 import { createNoisyScans, createPlusState } from '../support/historyStates';
+import { openTab, pressButtons } from '../support/interactions';
 
 test(
   'six months of scans show a change on Home, in the chart and in the photos',
@@ -18,7 +19,7 @@ test(
     await phone.openApp({ state });
     await expect(answer).toBeVisible();
 
-    await page.getByRole('tab', { name: 'Progress' }).click();
+    await openTab(page, 'Progress');
     await expect(answer).toBeVisible();
 
     await page
@@ -26,9 +27,7 @@ test(
       .click();
     await expect(page.getByLabel('Selected scan')).toContainText(/Week 1[34]/);
 
-    await page
-      .getByRole('button', { name: 'First and latest crown photos' })
-      .click();
+    await pressButtons(page, 'First and latest crown photos');
     await expect(page.getByText('in 25 weeks')).toBeVisible();
 
     await page.getByRole('radio', { name: 'Fade' }).click();

@@ -1,6 +1,6 @@
 import { createSecondWeekState } from '../../test/scanFactories';
 import { expect, test } from '../support/fixtures';
-import { getButton, pressButtons } from '../support/scanSteps';
+import { getButton, pressButtons } from '../support/interactions';
 
 test('a second tap on the shutter cannot land on "Use photo"', async ({
   page,

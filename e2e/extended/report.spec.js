@@ -6,13 +6,14 @@ import {
   createPlusState,
   openProgress,
 } from '../support/historyStates';
+import { pressButtons } from '../support/interactions';
 import { readPdf } from '../support/readPdf';
 
 async function createReport({ page, phone }, options) {
   await openProgress({ page, phone }, options, 'Report for your doctor');
   await page.getByRole('radio', { name: 'All' }).click();
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Create report' }).click();
+  await pressButtons(page, 'Create report');
   return readPdf(await download);
 }
 

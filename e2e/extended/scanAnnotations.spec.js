@@ -4,12 +4,8 @@ import {
   createStepScores,
 } from '../../test/historyFactories';
 import { expect, test } from '../support/fixtures';
-import {
-  getButton,
-  getHeading,
-  openLatestResult,
-  pressButtons,
-} from '../support/scanSteps';
+import { getButton, getHeading, pressButtons } from '../support/interactions';
+import { openLatestResult } from '../support/scanSteps';
 
 function createHistoryState(crownScores) {
   return createState({ hasPlus: true, scans: createCrownHistory(crownScores) });

@@ -1,10 +1,9 @@
 import { createState } from '../../test/factories';
 import { expect, test } from '../support/fixtures';
+import { getHeading, pressButtons } from '../support/interactions';
 import {
   captureZones,
-  getHeading,
   openLatestResult,
-  pressButtons,
   readScores,
 } from '../support/scanSteps';
 

@@ -5,12 +5,8 @@ import {
 } from '../../test/scanFactories';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import {
-  captureZones,
-  getButton,
-  getHeading,
-  pressButtons,
-} from '../support/scanSteps';
+import { getButton, getHeading, pressButtons } from '../support/interactions';
+import { captureZones } from '../support/scanSteps';
 
 const FAILURES = {
   failed: { button: 'Retry', scan: createScan({ status: 'failed' }) },

@@ -7,12 +7,8 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { createDemoOptions } from '../support/demoHistory';
 import { expect, test } from '../support/fixtures';
-import {
-  captureZones,
-  getButton,
-  getCaptureStep,
-  pressButtons,
-} from '../support/scanSteps';
+import { getButton, pressButtons } from '../support/interactions';
+import { captureZones, getCaptureStep } from '../support/scanSteps';
 
 test.use({ expectedConsoleMessage: /^The camera session failed/ });
 

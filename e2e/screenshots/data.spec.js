@@ -6,7 +6,7 @@ import {
   chooseImportZone,
   openSettingsRow,
   pickFiles,
-} from '../support/dataFlows';
+} from '../support/dataSteps';
 import { createDemoOptions } from '../support/demoHistory';
 import { expect, test } from '../support/fixtures';
 

@@ -8,12 +8,8 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { createDemoOptions } from '../support/demoHistory';
 import { expect, test } from '../support/fixtures';
-import {
-  captureZones,
-  getHeading,
-  openLatestResult,
-  pressButtons,
-} from '../support/scanSteps';
+import { getHeading, pressButtons } from '../support/interactions';
+import { captureZones, openLatestResult } from '../support/scanSteps';
 
 const STATES = {
   history: { text: 'One scan can’t show real change', ...createDemoOptions() },

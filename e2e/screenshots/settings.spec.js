@@ -1,7 +1,7 @@
 import { TEXT_PAGES } from '../../src/content/textPages';
 import { createState } from '../../test/factories';
 import { captureScreen } from '../support/captureScreen';
-import { startErase, typeEraseConfirmation } from '../support/erase';
+import { startErase, typeEraseConfirmation } from '../support/dataSteps';
 import { expect, test } from '../support/fixtures';
 
 const TEXT_BY_ENTITLEMENT = {

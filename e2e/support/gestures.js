@@ -15,9 +15,6 @@ export async function dragAcross(locator, startFraction, endFraction) {
   await mouse.up();
 }
 
-export const swipeToNextPage = page =>
-  dragAcross(page.locator('.pager'), 0.8, 0.2);
-
 export const swipeToPreviousPage = page =>
   dragAcross(page.locator('.pager'), 0.2, 0.8);
 
@@ -30,12 +27,6 @@ async function pickOptions(page, optionsByWheel) {
       .click();
   }
   await picker.getByRole('button', { name: 'Done' }).click();
-}
-
-/** Sets the open picker to `time` (`HH:mm`) and confirms. */
-export function pickTime(page, time) {
-  const [hour, minute] = time.split(':');
-  return pickOptions(page, { Hour: hour, Minute: minute });
 }
 
 /** Sets the open picker to `localDate` (`YYYY-MM-DD`) and confirms. */

@@ -3,6 +3,7 @@ import { addDays } from '../../src/domain/dates';
 import { createState, TODAY } from '../../test/factories';
 import { createWeeklyScans } from '../../test/historyFactories';
 import { createCheckIns } from '../../test/routineFactories';
+import { openTab } from './interactions';
 
 const NOISE_DEVIATION = 1.1;
 
@@ -42,7 +43,7 @@ export function createPlusState({ treatments = [], ...options } = {}) {
 /** Opens the app with `options` at Progress, then presses `buttonName` if given. */
 export async function openProgress({ page, phone }, options, buttonName) {
   await phone.openApp(options);
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await openTab(page, 'Progress');
   if (buttonName) {
     await page.getByRole('button', { name: buttonName }).click();
   }

@@ -1,24 +1,13 @@
 import { ZONE_LABELS } from '../../src/content/labels';
 import { ZONES } from '../../src/domain/zones';
 import { expect } from './fixtures';
-
-export const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-
-export const getHeading = (page, name) => page.getByRole('heading', { name });
+import { getHeading, pressButtons } from './interactions';
 
 export const getCaptureStep = (page, zone) =>
   getHeading(page, `of 3: ${ZONE_LABELS[zone]}`);
 
 export const getZoneResult = (page, zone) =>
   page.getByRole('group', { name: `${ZONE_LABELS[zone]} result` });
-
-/** Presses the buttons with these names, in order. */
-export async function pressButtons(page, ...names) {
-  for (const name of names) {
-    await getButton(page, name).click();
-  }
-}
 
 /** Takes and accepts a photo at each of the open camera's steps. */
 export async function captureZones(page, zones = ZONES) {

@@ -7,7 +7,7 @@ import { readText } from './projectFiles.mjs';
 const CODEGEN_DIRECTORY = path.resolve('out/codegen');
 const PLATFORMS = ['android', 'ios'];
 
-const readManifest = directory =>
+const readPackageJson = directory =>
   JSON.parse(readText(`${directory}/package.json`));
 
 function runReactNative(...args) {
@@ -18,7 +18,7 @@ function runReactNative(...args) {
 }
 
 function listNativeLibraries() {
-  return Object.keys(readManifest('.').dependencies).filter(
+  return Object.keys(readPackageJson('.').dependencies).filter(
     name =>
       name !== 'react-native' &&
       readdirSync(`node_modules/${name}`).some(fileName =>
@@ -44,7 +44,7 @@ export function checkAutolinking() {
 
 export function checkCodegen() {
   const specNames = listNativeLibraries()
-    .map(name => readManifest(`node_modules/${name}`).codegenConfig?.name)
+    .map(name => readPackageJson(`node_modules/${name}`).codegenConfig?.name)
     .filter(Boolean);
 
   rmSync(CODEGEN_DIRECTORY, { recursive: true, force: true });

@@ -1,5 +1,6 @@
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { advanceTimers } from '../../test/interactions';
 import '../../test/native/installNativeModules';
 import { setUpStore } from '../../test/launchStore';
 import App from '../App';
@@ -18,7 +19,7 @@ test('opens Routine when a routine reminder launches the app', async () => {
   });
 
   await renderAsync(<App services={{ ...services, reminders }} />);
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTimers(1000);
 
   expect(screen.getByRole('tab', { name: 'Routine' })).toBeSelected();
 });

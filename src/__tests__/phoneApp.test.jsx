@@ -1,5 +1,4 @@
 import {
-  act,
   fireEventAsync,
   renderAsync,
   screen,
@@ -7,6 +6,7 @@ import {
 import { AppRegistry, NativeModules } from 'react-native';
 import '../../test/native/installNativeModules';
 import { createFakeServer } from '../../test/fakes/createFakeServer';
+import { advanceTimers, enterText } from '../../test/interactions';
 import { listContainerFiles } from '../../test/native/fileSystemModule';
 import { registerApp } from '../registerApp';
 import { createNativeServices } from '../services/createNativeServices';
@@ -37,7 +37,7 @@ async function launchApp(runEntryPoint = registerNewApp) {
 async function pressButtons(...names) {
   for (const name of names) {
     await fireEventAsync.press(await screen.findByRole('button', { name }));
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTimers(1000);
   }
 }
 
@@ -99,10 +99,7 @@ test('leaves no file on the phone after an erase', async () => {
   expect(listContainerFiles()).toHaveLength(6);
 
   await pressButtons('Done', 'Settings', /Erase all my data/);
-  await fireEventAsync.changeText(
-    screen.getByLabelText('Type ERASE to confirm'),
-    'ERASE',
-  );
+  await enterText('Type ERASE to confirm', 'ERASE');
   await pressButtons('Erase everything');
 
   await screen.findByRole('button', { name: 'Get started' });

@@ -17,12 +17,19 @@ export function createApiClient(services, deviceIdentity) {
   async function sendRequest(config) {
     const headers = { ...config.headers, ...(await getDeviceHeaders()) };
     // Android reports axios's own timeout as ERR_NETWORK, the same as offline.
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+    const abortController = new AbortController();
+    const timerId = setTimeout(
+      () => abortController.abort(),
+      REQUEST_TIMEOUT_MS,
+    );
     try {
-      return await http.request({ ...config, headers, signal: timeout.signal });
+      return await http.request({
+        ...config,
+        headers,
+        signal: abortController.signal,
+      });
     } catch (error) {
-      if (timeout.signal.aborted) {
+      if (abortController.signal.aborted) {
         throw new ApiError(
           'timeout',
           `No response within ${REQUEST_TIMEOUT_MS} ms`,
@@ -32,7 +39,7 @@ export function createApiClient(services, deviceIdentity) {
         ? createResponseError(error.response)
         : new ApiError('unreachable', error.message);
     } finally {
-      clearTimeout(timer);
+      clearTimeout(timerId);
     }
   }
 

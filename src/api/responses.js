@@ -1,4 +1,5 @@
 import { HttpStatusCode } from 'axios';
+import clamp from 'lodash/clamp';
 import { z } from 'zod';
 import { ZONES } from '../domain/zones';
 import { ApiError } from './ApiError';
@@ -8,7 +9,7 @@ import {
   zZoneAnalysis,
 } from './generated/schemas';
 
-const clampScore = score => Math.min(Math.max(score, 0), 100);
+const clampScore = score => clamp(score, 0, 100);
 
 const hasEveryZone = analyses =>
   analyses.length === ZONES.length &&

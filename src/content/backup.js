@@ -12,7 +12,7 @@ export const BACKUP_FAILURES = {
 };
 
 export const RESTORE_FAILURES = {
-  foreign: {
+  unrecognised: {
     title: 'This isn’t a Whorl backup',
     message: 'Look for a ZIP file whose name starts with “whorl-backup”.',
   },
@@ -21,7 +21,7 @@ export const RESTORE_FAILURES = {
     message:
       'Part of the file is missing. Download or copy it again, and let it finish.',
   },
-  damaged: {
+  corrupt: {
     title: 'This backup is damaged',
     message:
       'Some of its contents can’t be read. Try another copy or an earlier backup.',

@@ -143,7 +143,7 @@ function findPhotoZone({ zones }) {
 }
 
 /**
- * @param {import('../domain/longTermChange').LongTermChange} change
+ * @param {import('../domain/history/longTermChange').LongTermChange} change
  * @returns {{period: string, headline: string, sentence: string, photoZone: string, isUnclear?: true}}
  */
 export function describeLongTermChange(change, today) {

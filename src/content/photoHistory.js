@@ -1,5 +1,6 @@
 import round from 'lodash/round';
 import { DAYS_PER_WEEK } from '../domain/dates';
+import { ZONES } from '../domain/zones';
 import { formatCount, formatDate } from '../utils/format';
 import { ZONE_LABELS } from './labels';
 
@@ -62,6 +63,13 @@ export function describeScanContext(scan) {
     return 'New hairstyle';
   }
   return scan.note || describeSource(scan);
+}
+
+/** `Hairline 60, Crown 50, Temples 55`. */
+export function describeScores({ results }) {
+  return ZONES.map(zone => `${ZONE_LABELS[zone]} ${results[zone].score}`).join(
+    ', ',
+  );
 }
 
 export function describePhoto({ zone, localDate }) {

@@ -1,4 +1,4 @@
-import { formatCount, formatDate } from '../utils/format';
+import { formatCount, formatDateSpan } from '../utils/format';
 
 export const REPORT_METHOD = [
   {
@@ -34,11 +34,6 @@ export const REPORT_FAILURES = {
     message: 'Nothing was sent. Try again, or choose another app.',
   },
 };
-
-export function formatDateSpan(firstDate, lastDate) {
-  const dates = firstDate === lastDate ? [firstDate] : [firstDate, lastDate];
-  return dates.map(date => formatDate(date, 'shortDayMonthYear')).join(' to ');
-}
 
 /** `17 Jul 2026 to 8 Jan 2027 · 26 scans`. */
 export function describeReportScope({ firstPhotoDate, today, scans }) {

@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK } from '../domain/dates';
-import { getChosenSchedule } from '../domain/treatmentSchedule';
+import { getChosenSchedule } from '../domain/routine/treatmentSchedule';
 import {
   formatCount,
   formatList,

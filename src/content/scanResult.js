@@ -2,7 +2,7 @@ import {
   chooseSummarySource,
   listZonesByTrend,
   listZonesWithinVariation,
-} from '../domain/scanSummary';
+} from '../domain/scan/scanSummary';
 import { ZONES } from '../domain/zones';
 import { formatList } from '../utils/format';
 import { TREND_LABELS } from './labels';

@@ -1,4 +1,4 @@
-import { MAX_ATTEMPTS } from '../domain/scanRecovery';
+import { MAX_ATTEMPTS } from '../domain/scan/scanRecovery';
 import { ZONES } from '../domain/zones';
 
 const FAILURE_MESSAGES = {

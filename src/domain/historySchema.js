@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { checkInsSchema, treatmentSchema } from './treatmentSchema';
+import { checkInsSchema, treatmentSchema } from './routine/treatmentSchema';
 import { ZONES } from './zones';
 
 const zoneSchema = z.enum(ZONES);

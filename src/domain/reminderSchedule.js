@@ -7,7 +7,7 @@ import {
   toInstant,
   toLocalDate,
 } from './dates';
-import { getDayStatus } from './routineDay';
+import { getDayStatus } from './routine/routineDay';
 
 // Together they stay below Android's limit of 50 scheduled notifications.
 const ROUTINE_REMINDER_DAY_COUNT = 30;
@@ -49,7 +49,7 @@ function listRoutineReminders({ settings, routine }, today) {
  *
  * @param {object} inputs
  * @param {object} inputs.settings
- * @param {import('./routineDay').Routine} inputs.routine
+ * @param {import('./routine/routineDay').Routine} inputs.routine
  * @param {string} inputs.nextScanDate May be in the past.
  * @param {string[]} inputs.scanDates The dates that already have a scan.
  * @param {Date} now

@@ -1,8 +1,8 @@
 import { max, min } from 'd3-array';
-import { calculateAdherence } from './adherence';
 import { addDays } from './dates';
-import { listTreatmentEvents } from './treatmentEvents';
-import { findFirstScheduledDate } from './treatmentSchedule';
+import { calculateAdherence } from './routine/adherence';
+import { listTreatmentEvents } from './routine/treatmentEvents';
+import { findFirstScheduledDate } from './routine/treatmentSchedule';
 
 /** Up to two entries. A scan that was left out of the trend is used only when nothing else exists. */
 export function listFirstAndLatest(entries) {

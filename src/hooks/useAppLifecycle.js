@@ -50,17 +50,17 @@ export function useAppLifecycle() {
 
   // Checking at the start of each minute detects midnight, a new time zone and an expiry.
   useEffect(() => {
-    let timer;
+    let timerId;
     function scheduleClockCheck() {
-      const delay = MINUTE_MS - (clock.getNow().getTime() % MINUTE_MS);
-      timer = setTimeout(() => {
+      const delayMs = MINUTE_MS - (clock.getNow().getTime() % MINUTE_MS);
+      timerId = setTimeout(() => {
         dispatch(refreshToday());
         dispatch(refreshStaleSubscription());
         scheduleClockCheck();
-      }, delay);
+      }, delayMs);
     }
     scheduleClockCheck();
-    return () => clearTimeout(timer);
+    return () => clearTimeout(timerId);
   }, [clock, dispatch]);
 
   useSyncRetries();

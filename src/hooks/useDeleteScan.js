@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { toastShown } from '../store/slices/sessionSlice';
-import { deleteScan } from '../store/thunks/capture';
+import { deleteScan } from '../store/thunks/deletion';
 import { logError } from '../utils/logError';
 
 /** Returns a function that deletes a scan. A failure is a toast, because the scan's screen has closed by then. */

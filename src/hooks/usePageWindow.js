@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 const WINDOW_SIZE = 52;
 
-function centreWindow(pageIndex, pageCount) {
+function centerWindow(pageIndex, pageCount) {
   const maxStartIndex = Math.max(pageCount - WINDOW_SIZE, 0);
   return clamp(pageIndex - WINDOW_SIZE / 2, 0, maxStartIndex);
 }
@@ -13,11 +13,11 @@ function centreWindow(pageIndex, pageCount) {
  * It moves only when it lacks a neighbour of `pageIndex`. `endIndex` is exclusive.
  */
 export function usePageWindow(pageIndex, pageCount) {
-  const centredIndex = centreWindow(pageIndex, pageCount);
-  const [previousStartIndex, setPreviousStartIndex] = useState(centredIndex);
+  const centeredIndex = centerWindow(pageIndex, pageCount);
+  const [previousStartIndex, setPreviousStartIndex] = useState(centeredIndex);
   const offset = pageIndex - previousStartIndex;
-  const hasBothNeighbours = offset > 0 && offset < WINDOW_SIZE - 1;
-  const startIndex = hasBothNeighbours ? previousStartIndex : centredIndex;
+  const hasAdjacentPages = offset > 0 && offset < WINDOW_SIZE - 1;
+  const startIndex = hasAdjacentPages ? previousStartIndex : centeredIndex;
 
   if (startIndex !== previousStartIndex) {
     setPreviousStartIndex(startIndex);

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
 import { selectToday } from '../store/slices/sessionSlice';
-import { importPhotos } from '../store/thunks/photoImport';
+import { importPhotos } from '../store/thunks/importedPhotos';
 import { logError } from '../utils/logError';
 
 /** The picked photos of an import, each a `{uri, zone, localDate}` draft, and its steps. */

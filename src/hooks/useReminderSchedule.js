@@ -12,7 +12,7 @@ import {
 import { logError } from '../utils/logError';
 import { useIsForeground } from './useIsForeground';
 
-/** Keeps the phone's scheduled notifications in step with the settings, routine and scans. */
+/** Synchronises the phone's scheduled notifications with the settings, routine and scans. */
 export function useReminderSchedule() {
   const dispatch = useDispatch();
   const { clock, reminders } = useServices();

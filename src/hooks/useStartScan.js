@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { findScanToContinue } from '../domain/scanStart';
+import { findScanToContinue } from '../domain/scan/scanStart';
 import { selectAccess } from '../store/selectors/access';
 import {
   selectBaselineScan,

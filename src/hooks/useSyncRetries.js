@@ -15,20 +15,20 @@ export function useSyncRetries() {
     if (!needsSync || !isOnline) {
       return undefined;
     }
-    let timer;
+    let timerId;
     let isCancelled = false;
-    function scheduleRetry(delay) {
-      timer = setTimeout(async () => {
+    function scheduleRetry(delayMs) {
+      timerId = setTimeout(async () => {
         await dispatch(syncWithServer());
         if (!isCancelled) {
-          scheduleRetry(Math.min(delay * 2, MAX_BACKOFF_MS));
+          scheduleRetry(Math.min(delayMs * 2, MAX_BACKOFF_MS));
         }
-      }, delay);
+      }, delayMs);
     }
     scheduleRetry(INITIAL_BACKOFF_MS);
     return () => {
       isCancelled = true;
-      clearTimeout(timer);
+      clearTimeout(timerId);
     };
   }, [dispatch, isOnline, needsSync]);
 }

@@ -1,12 +1,11 @@
-import { formatDateSpan } from '../content/report';
 import {
   describeSchedule,
   joinDetails,
   TREATMENT_KIND_DETAILS,
 } from '../content/routine';
 import { calculateCourseAdherence } from '../domain/report';
-import { getChosenSchedule } from '../domain/treatmentSchedule';
-import { formatCount, formatDate } from '../utils/format';
+import { getChosenSchedule } from '../domain/routine/treatmentSchedule';
+import { formatCount, formatDate, formatDateSpan } from '../utils/format';
 
 // The second page has room for this many rows beside the method.
 const MAX_ROW_COUNT = 12;

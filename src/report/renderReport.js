@@ -7,14 +7,13 @@ import {
 import {
   describeReportScope,
   FIRST_SCORE_CAVEATS,
-  formatDateSpan,
   REPORT_DISCLAIMER,
   REPORT_METHOD,
 } from '../content/report';
-import { compareEntries } from '../domain/photoHistory';
+import { compareEntries } from '../domain/history/photoHistory';
 import { ZONES } from '../domain/zones';
 import { LOGO } from '../theme/logo';
-import { formatDate } from '../utils/format';
+import { formatDate, formatDateSpan } from '../utils/format';
 import { buildChartView } from './chartView';
 import { buildListViews } from './listViews';
 import { REPORT_STYLES } from './styles';

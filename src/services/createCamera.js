@@ -8,7 +8,7 @@ const LENSES = ['front', 'back'];
 /** @returns {import('./types').Camera} */
 export function createCamera() {
   // After one refusal Android still reports `not-determined`.
-  let wasRefused = false;
+  let wasDenied = false;
 
   return {
     async getPermission() {
@@ -16,14 +16,14 @@ export function createCamera() {
       if (status === 'authorized') {
         return 'granted';
       }
-      return status === 'not-determined' && !wasRefused
+      return status === 'not-determined' && !wasDenied
         ? 'undetermined'
         : 'denied';
     },
 
     async requestPermission() {
-      wasRefused = !(await VisionCamera.requestCameraPermission());
-      return wasRefused ? 'denied' : 'granted';
+      wasDenied = !(await VisionCamera.requestCameraPermission());
+      return wasDenied ? 'denied' : 'granted';
     },
 
     async listLenses() {

@@ -9,7 +9,7 @@ export function createNetwork() {
     subscribe(listener) {
       let wasOnline = null;
       return NetInfo.addEventListener(({ isConnected }) => {
-        // Null means unknown, and only a request can find out.
+        // Null means unknown, and only a request can determine the status.
         const isOnline = isConnected !== false;
         // NetInfo also reports changes of detail, such as signal strength.
         if (isOnline !== wasOnline) {

@@ -12,9 +12,9 @@ import { refreshToday } from './thunks/lifecycle';
  * Thunks receive `services` with these additions:
  * - `apiClient` and `deviceIdentity`;
  * - `serverQueue`, which orders server jobs, so that a deletion or an erase
- *   never overtakes an upload;
- * - `billingQueue`, which keeps an earlier answer from replacing a purchase;
- * - `writeState`, behind the `flushState` thunk.
+ *   never runs before an earlier upload has finished;
+ * - `billingQueue`, which keeps an earlier response from replacing a purchase;
+ * - `writeState`, which the `flushState` thunk calls.
  *
  * @param {import('../services/types').Services} services
  */

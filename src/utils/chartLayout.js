@@ -60,7 +60,7 @@ export function buildDotPaths(points, layout) {
 /**
  * Positions everything on the score chart, in pixels, for the screen and the report.
  *
- * @param {import('../domain/chartData').ChartData} chartData
+ * @param {import('../domain/history/chartData').ChartData} chartData
  */
 export function layOutChart(chartData, { zones, width, plotHeight }) {
   const { scans, dayDomain, series, events } = chartData;

@@ -56,6 +56,11 @@ export function formatDateInContext(localDate, today, style = 'dayMonth') {
   );
 }
 
+export function formatDateSpan(firstDate, lastDate) {
+  const dates = firstDate === lastDate ? [firstDate] : [firstDate, lastDate];
+  return dates.map(date => formatDate(date, 'shortDayMonthYear')).join(' to ');
+}
+
 export function formatWeekday(weekday, style = 'weekday') {
   return formatDate(addDays(REFERENCE_SUNDAY, weekday), style);
 }

@@ -1,7 +1,7 @@
-import dayjs from 'dayjs';
 import { createReader, errors } from 'exifreader/core';
 import { heic, jpeg, png, webp } from 'exifreader/formats';
 import { exif } from 'exifreader/groups';
+import { toLocalDate } from '../domain/dates';
 import { logError } from './logError';
 
 const reader = createReader({
@@ -33,5 +33,5 @@ export async function readExifDate(bytes) {
   }
   // The format is `YYYY:MM:DD HH:MM:SS`. A camera without a clock writes zeros.
   const localDate = dateTime.slice(0, 10).replace(/:/g, '-');
-  return dayjs(localDate).format('YYYY-MM-DD') === localDate ? localDate : null;
+  return toLocalDate(localDate) === localDate ? localDate : null;
 }

@@ -6,11 +6,11 @@ const handlersByUrl = new Map();
 
 // Every axios instance that a test creates inherits this transport.
 axios.defaults.adapter = async config => {
-  const abortion = new Promise((_resolve, reject) => {
+  const cancellation = new Promise((_resolve, reject) => {
     config.signal.addEventListener('abort', () => reject(new axios.Cancel()));
   });
   const handleRequest = handlersByUrl.get(config.baseURL);
-  const response = await Promise.race([handleRequest(config), abortion]);
+  const response = await Promise.race([handleRequest(config), cancellation]);
   if (!config.validateStatus(response.status)) {
     throw new AxiosError('Request failed', null, config, null, response);
   }

@@ -3,7 +3,7 @@ import { pathToFileURL } from 'node:url';
 import { vol } from 'memfs';
 
 // The space exposes a URI that is used as a path without decoding.
-export const CONTAINER_DIRECTORY = '/App Data';
+const CONTAINER_DIRECTORY = '/App Data';
 
 /** Writes a file below the app's container, and returns its `path` and `uri`. */
 export function writeContainerFile(relativePath, content) {

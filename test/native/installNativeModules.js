@@ -19,7 +19,7 @@ jest.mock('react-native-nitro-modules', () => ({
   NitroModules: {
     createHybridObject: name => require('react-native').NativeModules[name],
   },
-  callback: f => ({ f }),
+  callback: handler => ({ f: handler }),
   getHostComponent: name => name,
 }));
 

@@ -1,8 +1,8 @@
-import { createBillingControls } from '../../billing/createBillingControls';
+import { createMemoryStore } from '../../createMemoryStore';
 import { injectFaults } from '../injectFaults';
 
 function createServices(faults) {
-  const controls = createBillingControls({
+  const controls = createMemoryStore({
     failingCalls: [],
     throwingCalls: [],
     stalledCalls: [],

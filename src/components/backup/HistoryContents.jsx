@@ -1,4 +1,4 @@
-import { formatCount, formatDate } from '../../utils/format';
+import { formatCount, formatDateSpan } from '../../utils/format';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 
@@ -6,10 +6,7 @@ function describeScanDates(scans) {
   if (scans.length === 0) {
     return undefined;
   }
-  const dates = new Set([scans[0].localDate, scans.at(-1).localDate]);
-  return [...dates]
-    .map(date => formatDate(date, 'shortDayMonthYear'))
-    .join(' to ');
+  return formatDateSpan(scans[0].localDate, scans.at(-1).localDate);
 }
 
 /** What a backup holds. */

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { listCheckIns } from '../../domain/routineDay';
+import { listCheckIns } from '../../domain/routine/routineDay';
 import { selectAccess } from '../../store/selectors/access';
 import { selectRoutine } from '../../store/selectors/routine';
 import {

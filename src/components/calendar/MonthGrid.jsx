@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { shallowEqual, useSelector } from 'react-redux';
 import { addDays, addMonths, listDates } from '../../domain/dates';
-import { getDayStatus } from '../../domain/routineDay';
+import { getDayStatus } from '../../domain/routine/routineDay';
 import { selectRoutine } from '../../store/selectors/routine';
 import { selectScansByDate } from '../../store/selectors/scans';
 import { selectToday } from '../../store/slices/sessionSlice';

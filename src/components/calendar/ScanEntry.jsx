@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { ZONE_LABELS } from '../../content/labels';
-import { ZONES } from '../../domain/zones';
+import { describeScores, describeSource } from '../../content/photoHistory';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
@@ -36,8 +35,7 @@ function getRowProps(scan) {
   if (scan.status !== 'complete') {
     return UNFINISHED_ROWS[scan.status];
   }
-  const title = scan.isBaseline ? 'Baseline' : `Week ${scan.weekNumber}`;
-  return { title: `${title} scan`, subtitle: scan.note };
+  return { title: `${describeSource(scan)} scan`, subtitle: scan.note };
 }
 
 /** A scan's photos with its scores or status. Pressing it opens the scan. */
@@ -45,13 +43,11 @@ function ScanEntry({ scan }) {
   const navigation = useNavigation();
   const rowProps = getRowProps(scan);
   const routeName = scan.status === 'complete' ? 'Result' : 'Analysing';
-  const details = scan.results
-    ? ZONES.map(zone => `${ZONE_LABELS[zone]} ${scan.results[zone].score}`)
-    : [rowProps.subtitle];
+  const details = scan.results ? describeScores(scan) : rowProps.subtitle;
 
   return (
     <Card
-      aria-label={[rowProps.title, ...details].join(', ')}
+      aria-label={`${rowProps.title}, ${details}`}
       onPress={() => navigation.navigate(routeName, { scanId: scan.id })}
       style={styles.card}
     >

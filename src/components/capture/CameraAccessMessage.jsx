@@ -1,8 +1,8 @@
 import { useServices } from '../../context/ServicesContext';
 import Button from '../common/Button';
+import MessageScreen from '../common/MessageScreen';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
-import MessageScreen from '../scan/MessageScreen';
 
 /** Explains why the camera is not open yet. `access` comes from `useCameraAccess`. */
 export default function CameraAccessMessage({ access }) {

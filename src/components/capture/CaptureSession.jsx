@@ -11,8 +11,8 @@ import ScreenHeader from '../common/ScreenHeader';
 import Sheet from '../common/Sheet';
 import DeleteScanDialog from '../scan/DeleteScanDialog';
 import PhotoTips from './PhotoTips';
-import StepIndicator from './StepIndicator';
 import ZoneCamera from './ZoneCamera';
+import ZoneSteps from './ZoneSteps';
 
 /** Steps through the zones that `scanId` still needs, then opens Analysing. */
 export default function CaptureSession({ scanId, retakeZone, lenses }) {
@@ -56,7 +56,7 @@ export default function CaptureSession({ scanId, retakeZone, lenses }) {
         />
       }
     >
-      {!retakeZone && <StepIndicator zone={zone} />}
+      {!retakeZone && <ZoneSteps zone={zone} />}
     </ScreenHeader>
   );
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeEarlyScan } from '../../content/capture';
 import Button from '../common/Button';
-import MessageScreen from '../scan/MessageScreen';
+import MessageScreen from '../common/MessageScreen';
 
 /** Asks for confirmation of a scan within 6 days of the latest one. */
 export default function EarlyScanPrompt({ warning, onContinue }) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeleteScan } from '../../hooks/useDeleteScan';
 import { useRestartScan } from '../../hooks/useStartScan';
 import Button from '../common/Button';
-import MessageScreen from '../scan/MessageScreen';
+import MessageScreen from '../common/MessageScreen';
 
 /** Asks before discarding a capture that was interrupted more than 24 hours ago. */
 export default function StaleScanPrompt({ scanId }) {

@@ -5,7 +5,7 @@ import { selectToast, toastDismissed } from '../../store/slices/sessionSlice';
 import { radii, spacing } from '../../theme';
 
 const TOAST_DURATION_MS = 4000;
-const TAB_BAR_CLEARANCE = 68;
+const BOTTOM_OFFSET = 68;
 
 /** Shows the store's current toast above the tab bar. */
 export default function Toast() {
@@ -30,6 +30,6 @@ export default function Toast() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: TAB_BAR_CLEARANCE },
+  wrapper: { bottom: BOTTOM_OFFSET },
   toast: { marginHorizontal: spacing.gutter, borderRadius: radii.button },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { alignPhotos } from '../../domain/photoAlignment';
-import { findEntryPair } from '../../domain/photoHistory';
+import { alignPhotos } from '../../domain/history/photoAlignment';
+import { findEntryPair } from '../../domain/history/photoHistory';
 import { PHOTO_ASPECT_RATIO, spacing } from '../../theme';
 import PillButton from '../common/PillButton';
 import SegmentedControl from '../common/SegmentedControl';

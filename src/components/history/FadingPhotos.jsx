@@ -12,14 +12,15 @@ import ComparisonFrame from './ComparisonFrame';
 
 const INITIAL_PERCENT = 50;
 // Leaves room for the slider below the photo on a short screen.
-const MAX_SCREEN_HEIGHT_SHARE = 0.46;
+const MAX_SCREEN_HEIGHT_FRACTION = 0.46;
 
 /** The later photo over the earlier one, with a slider for its opacity. */
 export default function FadingPhotos({ entries, rectangles }) {
   const screen = useSafeAreaFrame();
   const opacity = useSharedValue(INITIAL_PERCENT / 100);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
-  const maxWidth = screen.height * MAX_SCREEN_HEIGHT_SHARE * PHOTO_ASPECT_RATIO;
+  const maxWidth =
+    screen.height * MAX_SCREEN_HEIGHT_FRACTION * PHOTO_ASPECT_RATIO;
 
   const renderEndLabel = label => (
     <Typography

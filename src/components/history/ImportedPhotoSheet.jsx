@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { ZONE_LABELS } from '../../content/labels';
 import { importedPhotoChanged } from '../../store/slices/importedPhotosSlice';
 import { toastShown } from '../../store/slices/sessionSlice';
-import { deleteImportedPhoto } from '../../store/thunks/deleteImportedPhoto';
+import { deleteImportedPhoto } from '../../store/thunks/importedPhotos';
 import { formatDate } from '../../utils/format';
 import { logError } from '../../utils/logError';
 import ConfirmDialog from '../common/ConfirmDialog';

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ZONE_LABELS } from '../../content/labels';
-import { describeScanContext } from '../../content/photoHistory';
+import {
+  describeScanContext,
+  describeScores,
+} from '../../content/photoHistory';
 import { ZONES } from '../../domain/zones';
 import { selectToday } from '../../store/slices/sessionSlice';
 import { spacing } from '../../theme';
@@ -19,13 +21,10 @@ function ScanRow({ scan }) {
   const today = useSelector(selectToday);
   const date = formatDateInContext(scan.localDate, today, 'shortDayMonth');
   const context = describeScanContext(scan);
-  const scores = ZONES.map(
-    zone => `${ZONE_LABELS[zone]} ${scan.results[zone].score}`,
-  );
 
   return (
     <Touchable
-      aria-label={[date, context, ...scores].join(', ')}
+      aria-label={[date, context, describeScores(scan)].join(', ')}
       onPress={() => navigation.navigate('Result', { scanId: scan.id })}
       style={styles.row}
     >

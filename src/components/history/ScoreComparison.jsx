@@ -5,8 +5,8 @@ import {
   describeSource,
   describeTimeBetween,
 } from '../../content/photoHistory';
-import { compareEntries } from '../../domain/photoHistory';
-import { classifyTrend } from '../../domain/trend';
+import { compareEntries } from '../../domain/history/photoHistory';
+import { classifyTrend } from '../../domain/scan/trend';
 import { selectScoredScans } from '../../store/selectors/scans';
 import { spacing } from '../../theme';
 import { formatDelta } from '../../utils/format';

@@ -8,13 +8,13 @@ import StoredPhoto from '../photos/StoredPhoto';
 
 const MIN_HEIGHT = 200;
 // A slight crop lets a photo line up with the gutters on most phones.
-const MIN_VISIBLE_HEIGHT_SHARE = 0.88;
+const MIN_VISIBLE_HEIGHT_FRACTION = 0.88;
 
 /** The largest size at which the photo fits a page. */
 function fitPhoto(photo, pageSize) {
   const scale = Math.min(
     (pageSize.width - 2 * spacing.gutter) / photo.width,
-    pageSize.height / (photo.height * MIN_VISIBLE_HEIGHT_SHARE),
+    pageSize.height / (photo.height * MIN_VISIBLE_HEIGHT_FRACTION),
   );
   return {
     width: photo.width * scale,

@@ -7,9 +7,9 @@ import Typography from '../common/Typography';
 import WhorlMark from '../common/WhorlMark';
 import StoredPhoto from '../photos/StoredPhoto';
 
-const PICTURE_WIDTH = 76;
+const IMAGE_WIDTH = 76;
 // Larger text needs the card's whole width.
-const MAX_FONT_SCALE_WITH_PICTURE = 1.3;
+const MAX_FONT_SCALE_WITH_IMAGE = 1.3;
 
 function describeScan(scan, hasPlus) {
   if (!scan.isBaseline) {
@@ -31,10 +31,10 @@ export default function LatestScanSummary({ scan, hasPlus }) {
   const today = useSelector(selectToday);
   const { fontScale } = useWindowDimensions();
   const { headline, sentence } = describeScan(scan, hasPlus);
-  const picture = scan.isBaseline ? (
+  const image = scan.isBaseline ? (
     <StoredPhoto photo={scan.photos.crown} style={styles.photo} />
   ) : (
-    <WhorlMark size={PICTURE_WIDTH} color="heroAccent" />
+    <WhorlMark size={IMAGE_WIDTH} color="heroAccent" />
   );
 
   return (
@@ -53,7 +53,7 @@ export default function LatestScanSummary({ scan, hasPlus }) {
           {sentence}
         </Typography>
       </View>
-      {fontScale <= MAX_FONT_SCALE_WITH_PICTURE && picture}
+      {fontScale <= MAX_FONT_SCALE_WITH_IMAGE && image}
     </View>
   );
 }
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: { flex: 1, gap: spacing.xs },
-  photo: { width: PICTURE_WIDTH, aspectRatio: PHOTO_ASPECT_RATIO },
+  photo: { width: IMAGE_WIDTH, aspectRatio: PHOTO_ASPECT_RATIO },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SCALP_THRESHOLDS } from '../../domain/coverageContours';
+import { SCALP_THRESHOLDS } from '../../domain/scan/coverageContours';
 import { spacing, useTheme } from '../../theme';
 import Typography from '../common/Typography';
 import { CONTOUR_OPACITY } from './CoverageOverlay';

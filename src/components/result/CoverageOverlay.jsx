@@ -2,7 +2,7 @@ import { curveBasisClosed, line } from 'd3-shape';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
-import { traceCoverageContours } from '../../domain/coverageContours';
+import { traceCoverageContours } from '../../domain/scan/coverageContours';
 import { useTheme } from '../../theme';
 
 // The contours are nested, so their opacities accumulate where most scalp shows.

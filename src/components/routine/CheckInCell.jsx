@@ -4,7 +4,7 @@ import {
   advanceDoses,
   findCheckIn,
   isSameCheckIn,
-} from '../../domain/routineDay';
+} from '../../domain/routine/routineDay';
 import { selectCheckIns } from '../../store/slices/checkInsSlice';
 import { recordDoses } from '../../store/thunks/routine';
 import { spacing, useTheme } from '../../theme';

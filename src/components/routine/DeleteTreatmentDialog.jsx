@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { hasCheckIns } from '../../domain/checkIns';
+import { hasCheckIns } from '../../domain/routine/checkIns';
 import { selectCheckIns } from '../../store/slices/checkInsSlice';
 import { deleteTreatment } from '../../store/thunks/routine';
 import ConfirmDialog from '../common/ConfirmDialog';

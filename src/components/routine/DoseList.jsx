@@ -1,4 +1,4 @@
-import { listDoseIndexes } from '../../domain/treatmentSchedule';
+import { listDoseIndexes } from '../../domain/routine/treatmentSchedule';
 import RowGroup from '../common/RowGroup';
 import DoseRow from './DoseRow';
 

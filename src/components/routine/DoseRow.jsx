@@ -5,7 +5,7 @@ import {
   joinDetails,
   TREATMENT_KIND_DETAILS,
 } from '../../content/routine';
-import { isSameCheckIn } from '../../domain/routineDay';
+import { isSameCheckIn } from '../../domain/routine/routineDay';
 import { selectToday } from '../../store/slices/sessionSlice';
 import { recordDoses } from '../../store/thunks/routine';
 import { toggleNumber } from '../../utils/toggleNumber';

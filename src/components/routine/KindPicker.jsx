@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TREATMENT_KIND_DETAILS } from '../../content/routine';
-import { TREATMENT_KINDS } from '../../domain/treatmentSchema';
+import { TREATMENT_KINDS } from '../../domain/routine/treatmentSchema';
 import { spacing } from '../../theme';
 import PillButton from '../common/PillButton';
 

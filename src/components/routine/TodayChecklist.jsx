@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { countDoses, listCheckIns } from '../../domain/routineDay';
+import { countDoses, listCheckIns } from '../../domain/routine/routineDay';
 import { selectActiveTreatments } from '../../store/selectors/routine';
 import { selectCheckIns } from '../../store/slices/checkInsSlice';
 import { selectToday } from '../../store/slices/sessionSlice';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FREQUENCY_LABELS } from '../../content/routine';
-import { DOSES_PER_DAY_VALUES } from '../../domain/treatmentSchema';
+import { DOSES_PER_DAY_VALUES } from '../../domain/routine/treatmentSchema';
 import { spacing } from '../../theme';
 import { toggleNumber } from '../../utils/toggleNumber';
 import LabelledField from '../common/LabelledField';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { describeUnfinishedScan } from '../../content/scanStatus';
-import { listRecoveryActions } from '../../domain/scanRecovery';
+import { listRecoveryActions } from '../../domain/scan/scanRecovery';
 import { useRestartScan } from '../../hooks/useStartScan';
 import { selectBaselineScan } from '../../store/selectors/scans';
 import { selectIsOnline, selectToday } from '../../store/slices/sessionSlice';

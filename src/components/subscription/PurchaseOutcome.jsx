@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../common/Button';
-import Screen from '../common/Screen';
-import ScreenHeader from '../common/ScreenHeader';
-import StatusMessage from '../common/StatusMessage';
+import MessageScreen from '../common/MessageScreen';
 
 const VARIANTS = {
   success: {
@@ -23,10 +21,8 @@ export default function PurchaseOutcome({ variant }) {
   const navigation = useNavigation();
 
   return (
-    <Screen header={<ScreenHeader variant="close" />}>
-      <StatusMessage {...VARIANTS[variant]}>
-        <Button label="Continue" onPress={() => navigation.goBack()} />
-      </StatusMessage>
-    </Screen>
+    <MessageScreen {...VARIANTS[variant]}>
+      <Button label="Continue" onPress={() => navigation.goBack()} />
+    </MessageScreen>
   );
 }

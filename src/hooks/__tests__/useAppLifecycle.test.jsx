@@ -1,8 +1,9 @@
 import { act, renderAsync } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { createScan } from '../../../test/factories';
+import { advanceTimers } from '../../../test/interactions';
 import { setUpStore } from '../../../test/launchStore';
+import { setAppState } from '../../../test/setAppState';
 import AppLifecycle from '../../components/launch/AppLifecycle';
 import { ServicesContext } from '../../context/ServicesContext';
 import { selectIsOnboarded } from '../../store/slices/deviceSlice';
@@ -36,14 +37,6 @@ async function launchApp({
   return context;
 }
 
-const advanceTime = milliseconds =>
-  act(() => jest.advanceTimersByTimeAsync(milliseconds));
-
-function enterForeground() {
-  const [, listener] = AppState.addEventListener.mock.lastCall;
-  return act(async () => listener('active'));
-}
-
 const getScanStatus = store => selectScanById(store.getState(), 'scan').status;
 
 describe('a pending scan', () => {
@@ -65,7 +58,7 @@ describe('a pending scan', () => {
     const { store, server } = await launchApp({ scans, isReachable: false });
     server.isReachable = true;
 
-    await enterForeground();
+    await setAppState('active');
 
     expect(getScanStatus(store)).toBe('complete');
   });
@@ -76,7 +69,7 @@ describe('a pending scan', () => {
 
     for (let second = 1; second <= 200; second += 1) {
       server.requests = [];
-      await advanceTime(1000);
+      await advanceTimers(1000);
       retrySeconds.push(...server.requests.map(() => second));
     }
 
@@ -91,7 +84,7 @@ test('retries an unfinished erase until the server confirms it', async () => {
   });
   server.isReachable = true;
 
-  await advanceTime(2000);
+  await advanceTimers(2000);
 
   expect(selectIsOnboarded(store.getState())).toBe(false);
 });
@@ -100,7 +93,7 @@ test('changes the date at midnight while the app is open', async () => {
   const { store, services } = await launchApp();
   services.clock.setNow('2027-01-09T00:00:00');
 
-  await advanceTime(60_000);
+  await advanceTimers(60_000);
 
   expect(selectToday(store.getState())).toBe('2027-01-09');
 });
@@ -109,7 +102,7 @@ test('changes the date on foreground', async () => {
   const { store, services } = await launchApp();
   services.clock.setNow('2027-01-11T08:00:00');
 
-  await enterForeground();
+  await setAppState('active');
 
   expect(selectToday(store.getState())).toBe('2027-01-11');
 });
@@ -118,7 +111,7 @@ test('rereads the notification permission on foreground', async () => {
   const { store, services } = await launchApp();
   services.reminders.setPermission('denied');
 
-  await enterForeground();
+  await setAppState('active');
 
   expect(selectNotificationPermission(store.getState())).toBe('denied');
 });
@@ -141,7 +134,7 @@ test('ends a trial that expires while the app is open', async () => {
     .mockResolvedValue({ pro: false, inTrial: false, expiresAt: null });
   services.clock.setNow('2027-01-11T10:00:00');
 
-  await advanceTime(60_000);
+  await advanceTimers(60_000);
 
   expect(selectSubscriptionStatus(store.getState())).toBe('expired');
 });
@@ -152,7 +145,7 @@ test('does not poll the store during a trial', async () => {
   jest.spyOn(services.billing, 'getEntitlement');
   services.clock.setNow('2027-01-11T09:59:00');
 
-  await advanceTime(60_000);
+  await advanceTimers(60_000);
 
   expect(services.billing.getEntitlement).not.toHaveBeenCalled();
 });
@@ -163,7 +156,7 @@ test('confirms a paused subscription on reconnection', async () => {
   await act(async () => controls.setState({ entitlement: 'paid' }));
   controls.setState({ billingOutcome: 'unreachable' });
   services.clock.setNow('2027-01-20T10:00:00');
-  await enterForeground();
+  await setAppState('active');
   expect(selectSubscriptionStatus(store.getState())).toBe('unconfirmed');
   controls.setState({ billingOutcome: 'success' });
 

@@ -1,7 +1,6 @@
 /** @jest-environment ./test/TimeZoneEnvironment.js */
 /* global setTimeZone */
 import { act, renderHookAsync } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { createScan, TODAY } from '../../../test/factories';
 import { setUpStore } from '../../../test/launchStore';
@@ -9,10 +8,11 @@ import {
   createTreatment,
   createTreatmentValues,
 } from '../../../test/routineFactories';
+import { setAppState } from '../../../test/setAppState';
 import { ServicesContext } from '../../context/ServicesContext';
 import { selectToast } from '../../store/slices/sessionSlice';
 import { settingsChanged } from '../../store/slices/settingsSlice';
-import { deleteScan } from '../../store/thunks/capture';
+import { deleteScan } from '../../store/thunks/deletion';
 import { refreshToday } from '../../store/thunks/lifecycle';
 import { editTreatment, recordDoses } from '../../store/thunks/routine';
 import { useReminderSchedule } from '../useReminderSchedule';
@@ -89,24 +89,21 @@ test('reschedules when the scans change', async () => {
 
 test('reschedules on returning to the foreground', async () => {
   const { services } = await renderSchedule();
-  const [, setAppState] = AppState.addEventListener.mock.lastCall;
-  await act(async () => setAppState('background'));
+  await setAppState('background');
   services.clock.setNow('2027-01-20T10:00');
 
-  await act(async () => setAppState('active'));
+  await setAppState('active');
 
   expect(getNextReminderId(services, 'routine')).toBe('routine-2027-01-20');
 });
 
-test('reminds at 20:00 daily and 09:00 on the scan day by default', async () => {
+test.each([
+  ['routine-2027-01-08', '2027-01-08T20:00:00.000Z'],
+  ['scan-2027-01-15', '2027-01-15T09:00:00.000Z'],
+])('schedules %s at %s by default', async (id, expectedInstant) => {
   const { services } = await renderSchedule();
 
-  expect(getReminderInstant(services, 'routine-2027-01-08')).toBe(
-    '2027-01-08T20:00:00.000Z',
-  );
-  expect(getReminderInstant(services, 'scan-2027-01-15')).toBe(
-    '2027-01-15T09:00:00.000Z',
-  );
+  expect(getReminderInstant(services, id)).toBe(expectedInstant);
 });
 
 test('reschedules when the time zone changes while the app is open', async () => {

@@ -1,5 +1,6 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { enterText, getButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 
 // Jest resolves the iOS file, which ignores its listeners.
@@ -30,7 +31,7 @@ test('closes the paywall', async () => {
 describe('on a form with typed text', () => {
   async function renderEditedForm() {
     const result = await renderScreen('TreatmentForm');
-    await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Foam');
+    await enterText('Name', 'Foam');
     return result;
   }
 
@@ -39,7 +40,7 @@ describe('on a form with typed text', () => {
 
     await pressBack();
 
-    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+    expect(getButton('Discard')).toBeOnTheScreen();
   });
 
   test('closes only the dialog on a second press', async () => {

@@ -1,4 +1,5 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 
 const pressReminder = ({ reminders }, kind) =>
@@ -18,7 +19,7 @@ test.each([
 test('a second reminder of the same kind opens its tab again', async () => {
   const { services, getRouteName } = await renderScreen('Home');
   await pressReminder(services, 'routine');
-  await fireEventAsync.press(screen.getByRole('tab', { name: 'Home' }));
+  await pressControl('tab', 'Home');
 
   await pressReminder(services, 'routine');
 

@@ -7,7 +7,7 @@ import HomeHero from '../../components/home/HomeHero';
 import LatestScores from '../../components/home/LatestScores';
 import ScanNotices from '../../components/home/ScanNotices';
 import TodayChecklist from '../../components/routine/TodayChecklist';
-import { calculateWeekNumber } from '../../domain/scanHistory';
+import { calculateWeekNumber } from '../../domain/scan/scanHistory';
 import { selectBaselineScan } from '../../store/selectors/scans';
 import { selectToday } from '../../store/slices/sessionSlice';
 import { formatDate } from '../../utils/format';

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import DisclaimerStep from '../../components/onboarding/DisclaimerStep';
 import NotificationsStep from '../../components/onboarding/NotificationsStep';
 import ScheduleStep from '../../components/onboarding/ScheduleStep';
-import StepIndicator from '../../components/onboarding/StepIndicator';
+import StepDots from '../../components/onboarding/StepDots';
 import TreatmentsStep from '../../components/onboarding/TreatmentsStep';
 import WelcomeStep from '../../components/onboarding/WelcomeStep';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -41,9 +41,7 @@ export default function OnboardingScreen() {
 
   return (
     <Step
-      indicator={
-        <StepIndicator stepIndex={stepIndex} stepCount={STEPS.length} />
-      }
+      indicator={<StepDots stepIndex={stepIndex} stepCount={STEPS.length} />}
       onNext={showNextStep}
       onBack={showPreviousStep}
     />

@@ -12,8 +12,8 @@ import TreatmentFields from '../../components/routine/TreatmentFields';
 import {
   ALL_WEEKDAYS,
   getChosenSchedule,
-} from '../../domain/treatmentSchedule';
-import { treatmentFormSchema } from '../../domain/treatmentSchema';
+} from '../../domain/routine/treatmentSchedule';
+import { treatmentFormSchema } from '../../domain/routine/treatmentSchema';
 import { selectToday } from '../../store/slices/sessionSlice';
 import { selectTreatmentById } from '../../store/slices/treatmentsSlice';
 import { addTreatment, editTreatment } from '../../store/thunks/routine';

@@ -3,7 +3,7 @@ import { createRef } from 'react';
 import { NativeModules } from 'react-native';
 import '../../../test/native/installNativeModules';
 import { createCameraView } from '../../../dev/camera/createCameraView';
-import { createControls } from '../../../test/createControls';
+import { createMemoryStore } from '../../../dev/createMemoryStore';
 import CameraView from '../CameraView';
 
 jest.mock('../../../dev/camera/camera.css', () => ({}));
@@ -33,7 +33,10 @@ function failAdapter() {
 
 async function renderStandIn(overrides) {
   const StandIn = createCameraView({
-    controls: createControls({ cameraSource: 'medium', cameraPhotoUrls: {} }),
+    controls: createMemoryStore({
+      cameraSource: 'medium',
+      cameraPhotoUrls: {},
+    }),
     getHeadUrl: () => 'head.jpg',
     capturePhoto: async () => 'blob:photo',
   });

@@ -1,7 +1,7 @@
 import { NativeModules } from 'react-native';
 import '../../../test/native/installNativeModules';
+import { createMemoryStore } from '../../../dev/createMemoryStore';
 import { createCamera as createStandIn } from '../../../dev/services/createCamera';
-import { createControls } from '../../../test/createControls';
 import { createCamera } from '../createCamera';
 
 function setUpAdapter({ permissionAnswer, hasCamera } = {}) {
@@ -13,7 +13,7 @@ function setUpAdapter({ permissionAnswer, hasCamera } = {}) {
 }
 
 function setUpStandIn({ permissionAnswer, hasCamera } = {}) {
-  const controls = createControls({
+  const controls = createMemoryStore({
     cameraPermission: 'undetermined',
     cameraSource: hasCamera ? 'medium' : 'none',
     permissionAnswer,

@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import '../../../test/native/installNativeModules';
+import { createMemoryStore } from '../../../dev/createMemoryStore';
 import { createRecordingServices } from '../../../dev/services/createRecordingServices';
-import { createControls } from '../../../test/createControls';
 import { logError } from '../../utils/logError';
 import { createHaptics } from '../createHaptics';
 import { createSpeech } from '../createSpeech';
@@ -30,7 +30,7 @@ function setUpAdapters() {
 }
 
 function setUpStandIns() {
-  const activity = createControls({ calls: [] });
+  const activity = createMemoryStore({ calls: [] });
   const listCalls = prefix =>
     activity.getState().calls.filter(({ name }) => name.startsWith(prefix));
   return {

@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import '../../../test/native/installNativeModules';
+import { createMemoryStore } from '../../../dev/createMemoryStore';
 import { createNetwork as createStandIn } from '../../../dev/services/createNetwork';
-import { createControls } from '../../../test/createControls';
 import { createNetwork } from '../createNetwork';
 
 jest.spyOn(global, 'fetch').mockRejectedValue(new Error('Unexpected request'));
@@ -14,7 +14,7 @@ const setUpAdapter = () => ({
 });
 
 function setUpStandIn() {
-  const controls = createControls({ isOffline: false });
+  const controls = createMemoryStore({ isOffline: false });
   return {
     network: createStandIn({ controls }),
     setConnected: isConnected => controls.setState({ isOffline: !isConnected }),

@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import '../../../test/native/installNativeModules';
+import { createMemoryStore } from '../../../dev/createMemoryStore';
 import { createReminders as createStandIn } from '../../../dev/services/createReminders';
-import { createControls } from '../../../test/createControls';
 import { AUTHORIZATION_STATUSES } from '../../../test/native/notifeeModule';
 import { createReminders } from '../createReminders';
 
@@ -35,8 +35,8 @@ function setUpAdapter(permissionAnswer = 'granted') {
 }
 
 function setUpStandIn(permissionAnswer) {
-  const activity = createControls({ reminders: [] });
-  const controls = createControls({
+  const activity = createMemoryStore({ reminders: [] });
+  const controls = createMemoryStore({
     notificationPermission: 'undetermined',
     permissionAnswer,
   });

@@ -17,7 +17,7 @@ export const manifestSchema = z.object({
 
 /** A file that cannot be restored, or a history too large to back up. */
 export class BackupError extends Error {
-  /** @param {'foreign' | 'truncated' | 'damaged' | 'encrypted' | 'newer' | 'oversized'} reason */
+  /** @param {'unrecognised' | 'truncated' | 'corrupt' | 'encrypted' | 'newer' | 'oversized'} reason */
   constructor(reason, message) {
     super(message);
     this.reason = reason;

@@ -22,7 +22,10 @@ export async function openBackup(files, file) {
     ({ name }) => name.split('/').at(-1) === MANIFEST_NAME,
   );
   if (!manifestEntry) {
-    throw new BackupError('foreign', `The archive has no ${MANIFEST_NAME}`);
+    throw new BackupError(
+      'unrecognised',
+      `The archive has no ${MANIFEST_NAME}`,
+    );
   }
   const rootPrefix = manifestEntry.name.slice(0, -MANIFEST_NAME.length);
   const entriesByName = new Map(entries.map(entry => [entry.name, entry]));

@@ -21,12 +21,12 @@ const decodeLatin1 = bytes => strFromU8(bytes, true);
 const createView = (bytes, offset = 0) =>
   new DataView(bytes.buffer, bytes.byteOffset + offset, bytes.length - offset);
 
-/** Runs `parse` on untrusted content and reports any exception as a damaged file. */
+/** Runs `parse` on untrusted content and reports any exception as a corrupt file. */
 export function parseContent(name, parse) {
   try {
     return parse();
   } catch (error) {
-    throw new BackupError('damaged', `Invalid ${name}: ${error.message}`);
+    throw new BackupError('corrupt', `Invalid ${name}: ${error.message}`);
   }
 }
 
@@ -39,7 +39,7 @@ export async function listZipEntries(files, { uri, byteCount }) {
   );
   if (decodeLatin1(signature) !== LOCAL_HEADER_SIGNATURE) {
     throw new BackupError(
-      byteCount === 0 ? 'truncated' : 'foreign',
+      byteCount === 0 ? 'truncated' : 'unrecognised',
       'The file has no ZIP signature',
     );
   }
@@ -152,7 +152,7 @@ export async function readZipEntry(files, { uri }, entry) {
           inflateSync(data, { out: new Uint8Array(byteCount) }),
         );
   if (calculateCrc(bytes) !== entry.crc) {
-    throw new BackupError('damaged', `${name} does not match its CRC-32`);
+    throw new BackupError('corrupt', `${name} does not match its CRC-32`);
   }
   return bytes;
 }

@@ -1,5 +1,5 @@
-import { isCaptureStale } from '../../domain/scanRecovery';
-import { buildEarlyScanWarning } from '../../domain/scanStart';
+import { isCaptureStale } from '../../domain/scan/scanRecovery';
+import { buildEarlyScanWarning } from '../../domain/scan/scanStart';
 import { selectAllScans, selectScanById } from '../slices/scansSlice';
 import { selectToday } from '../slices/sessionSlice';
 import { selectSettings } from '../slices/settingsSlice';

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { listPhotoEntries } from '../../domain/photoHistory';
+import { listPhotoEntries } from '../../domain/history/photoHistory';
 import { selectAllImportedPhotos } from '../slices/importedPhotosSlice';
 import { selectScoredScans } from './scans';
 

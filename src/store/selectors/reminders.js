@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { hasEveryPhoto } from '../../domain/scan/scanSchedule';
 import { selectAllScans } from '../slices/scansSlice';
 import { selectSettings } from '../slices/settingsSlice';
 import { selectRoutine } from './routine';
@@ -6,7 +7,7 @@ import { selectNextScanDate } from './scans';
 
 // A scan that still lacks a photo keeps its reminder.
 const selectScanDates = createSelector([selectAllScans], scans =>
-  scans.filter(scan => scan.status !== 'capturing').map(scan => scan.localDate),
+  scans.filter(hasEveryPhoto).map(scan => scan.localDate),
 );
 
 /** The first argument of `buildReminderSchedule`. */

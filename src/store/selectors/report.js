@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { min } from 'd3-array';
-import { filterByRange, getRangeStartDate } from '../../domain/periods';
-import { listPhotoEntries } from '../../domain/photoHistory';
+import { filterByRange, getRangeStartDate } from '../../domain/history/periods';
+import { listPhotoEntries } from '../../domain/history/photoHistory';
 import { listFirstAndLatest, listTreatmentCourses } from '../../domain/report';
 import { mapZones } from '../../domain/zones';
 import { selectAllImportedPhotos } from '../slices/importedPhotosSlice';

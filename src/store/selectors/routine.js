@@ -1,8 +1,11 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { calculateAdherence } from '../../domain/adherence';
 import { addDays } from '../../domain/dates';
-import { countDoses } from '../../domain/routineDay';
-import { calculateMonthStreak, calculateStreak } from '../../domain/streak';
+import { calculateAdherence } from '../../domain/routine/adherence';
+import { countDoses } from '../../domain/routine/routineDay';
+import {
+  calculateMonthStreak,
+  calculateStreak,
+} from '../../domain/routine/streak';
 import { selectCheckIns } from '../slices/checkInsSlice';
 import { selectToday } from '../slices/sessionSlice';
 import { selectAllTreatments } from '../slices/treatmentsSlice';
@@ -12,7 +15,7 @@ export const ADHERENCE_DAY_COUNT = 30;
 // A check-in recounts only its own month, however long the streak is.
 const getMonthStreak = weakMapMemoize(calculateMonthStreak);
 
-/** @returns {import('../../domain/routineDay').Routine} */
+/** @returns {import('../../domain/routine/routineDay').Routine} */
 export const selectRoutine = createSelector(
   [selectAllTreatments, selectCheckIns],
   (treatments, checkIns) => ({ treatments, checkIns }),

@@ -1,7 +1,11 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
 import { shallowEqual } from 'react-redux';
-import { buildScoredScans } from '../../domain/scanHistory';
-import { calculateNextScanDate } from '../../domain/scanSchedule';
+import { buildScoredScans } from '../../domain/scan/scanHistory';
+import {
+  calculateNextScanDate,
+  hasEveryPhoto,
+} from '../../domain/scan/scanSchedule';
 import { selectAllScans } from '../slices/scansSlice';
 import { selectToday } from '../slices/sessionSlice';
 import { selectSettings } from '../slices/settingsSlice';
@@ -44,11 +48,10 @@ export const selectPreviousScan = (state, scan) =>
   selectScoredScans(state).findLast(({ takenAt }) => takenAt <= scan.takenAt) ??
   null;
 
-/** A scan counts as taken once it has every photo, with or without scores. */
 export const selectNextScanDate = createSelector(
   [selectAllScans, selectSettings, selectToday],
   (scans, { scanWeekday }, today) => {
-    const latestScan = scans.findLast(scan => scan.status !== 'capturing');
+    const latestScan = scans.findLast(hasEveryPhoto);
     const latestScanDate = latestScan?.localDate ?? null;
     return calculateNextScanDate({ latestScanDate, scanWeekday, today });
   },
@@ -56,26 +59,19 @@ export const selectNextScanDate = createSelector(
 
 export const selectScansByDate = createSelector(
   [selectAllScans, selectScoredScansById],
-  (scans, scoredScansById) => {
-    const scansByDate = {};
-    for (const scan of scans) {
-      scansByDate[scan.localDate] = [
-        ...(scansByDate[scan.localDate] ?? []),
-        scoredScansById.get(scan.id) ?? scan,
-      ];
-    }
-    return scansByDate;
-  },
+  (scans, scoredScansById) =>
+    groupBy(
+      scans.map(scan => scoredScansById.get(scan.id) ?? scan),
+      'localDate',
+    ),
 );
 
-/** Counts a scan that has every photo, with or without scores. */
 export function selectHasScanAfterBaseline(state) {
   const baselineScan = selectBaselineScan(state);
   return (
     baselineScan !== null &&
     selectAllScans(state).some(
-      scan =>
-        scan.status !== 'capturing' && scan.takenAt > baselineScan.takenAt,
+      scan => hasEveryPhoto(scan) && scan.takenAt > baselineScan.takenAt,
     )
   );
 }

@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { buildChartData } from '../../domain/chartData';
+import { buildChartData } from '../../domain/history/chartData';
 import {
   assessLongTermChange,
   listTrendScans,
-} from '../../domain/longTermChange';
-import { filterByRange } from '../../domain/periods';
-import { listTreatmentEvents } from '../../domain/treatmentEvents';
-import { calculateUsualVariation } from '../../domain/usualVariation';
+} from '../../domain/history/longTermChange';
+import { filterByRange } from '../../domain/history/periods';
+import { calculateUsualVariation } from '../../domain/history/usualVariation';
+import { listTreatmentEvents } from '../../domain/routine/treatmentEvents';
 import { mapZones } from '../../domain/zones';
 import { selectToday } from '../slices/sessionSlice';
 import { selectAllTreatments } from '../slices/treatmentsSlice';

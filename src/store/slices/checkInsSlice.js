@@ -1,10 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { writeDoseIndexes } from '../../domain/checkIns';
 import { getDayOfMonth, getMonth } from '../../domain/dates';
+import { writeDoseIndexes } from '../../domain/routine/checkIns';
 
 const checkInsSlice = createSlice({
   name: 'checkIns',
-  /** @type {import('../../domain/checkIns').CheckIns} */
+  /** @type {import('../../domain/routine/checkIns').CheckIns} */
   initialState: {},
   reducers: {
     checkInChanged(state, { payload }) {

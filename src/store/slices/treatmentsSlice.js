@@ -2,7 +2,7 @@ import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import {
   appendSchedule,
   getChosenSchedule,
-} from '../../domain/treatmentSchedule';
+} from '../../domain/routine/treatmentSchedule';
 
 const adapter = createEntityAdapter();
 

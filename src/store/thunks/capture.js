@@ -1,18 +1,11 @@
 import { toLocalDate } from '../../domain/dates';
 import { logError } from '../../utils/logError';
-import {
-  listPhotoPaths,
-  removeFiles,
-  removePhotoFiles,
-  savePhotoFiles,
-} from '../photoFiles';
+import { removePhotoFiles, savePhotoFiles } from '../photoFiles';
 import {
   photoAcceptanceReverted,
   photoAccepted,
-  scanDeleted,
   selectScanById,
 } from '../slices/scansSlice';
-import { finishPendingDeletions } from './deletion';
 import { flushState } from './persistence';
 import { submitPendingScans } from './submission';
 
@@ -55,16 +48,3 @@ export const acceptPhoto =
     }
     return scan;
   };
-
-/** Resolves once the scan is gone from the phone. Its server copy follows. */
-export const deleteScan = scanId => async (dispatch, getState, services) => {
-  const scan = selectScanById(getState(), scanId);
-  if (!scan) {
-    return;
-  }
-  const paths = Object.values(scan.photos).flatMap(listPhotoPaths);
-  dispatch(scanDeleted({ scanId, paths }));
-  await dispatch(flushState());
-  await removeFiles(services, paths);
-  dispatch(finishPendingDeletions());
-};

@@ -1,14 +1,27 @@
 import { ApiError } from '../../api/ApiError';
 import { deleteRemoteScan } from '../../api/endpoints';
 import { logError } from '../../utils/logError';
-import { removeFiles } from '../photoFiles';
+import { listPhotoPaths, removeFiles } from '../photoFiles';
 import { selectCanSend } from '../selectors/sync';
 import {
   deletionFinished,
   selectPendingDeletions,
 } from '../slices/deviceSlice';
-import { selectScanById } from '../slices/scansSlice';
+import { scanDeleted, selectScanById } from '../slices/scansSlice';
 import { flushState } from './persistence';
+
+/** Resolves once the scan is gone from the phone. Its server copy follows. */
+export const deleteScan = scanId => async (dispatch, getState, services) => {
+  const scan = selectScanById(getState(), scanId);
+  if (!scan) {
+    return;
+  }
+  const paths = Object.values(scan.photos).flatMap(listPhotoPaths);
+  dispatch(scanDeleted({ scanId, paths }));
+  await dispatch(flushState());
+  await removeFiles(services, paths);
+  dispatch(finishPendingDeletions());
+};
 
 /**
  * Removes the server copies of deleted scans, and any files that a kill left

@@ -1,7 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
-import { hasCheckIns } from '../../domain/checkIns';
 import { addDays } from '../../domain/dates';
-import { findCheckIn, getDayStatus } from '../../domain/routineDay';
+import { hasCheckIns } from '../../domain/routine/checkIns';
+import { findCheckIn, getDayStatus } from '../../domain/routine/routineDay';
 import { selectRoutine } from '../selectors/routine';
 import { checkInChanged, selectCheckIns } from '../slices/checkInsSlice';
 import { selectToday } from '../slices/sessionSlice';

@@ -12,7 +12,7 @@ import {
 import { toastShown } from '../slices/sessionSlice';
 
 // A paid screen closes when access ends, and the toast gives the reason.
-const LAPSE_MESSAGES = {
+const EXPIRY_MESSAGES = {
   expired: 'Whorl Plus has ended. Nothing was deleted.',
   unconfirmed: 'Whorl Plus is paused until the store can confirm it.',
 };
@@ -38,9 +38,10 @@ export const refreshEntitlement =
           dispatch(entitlementCacheExpired());
         }
       }
-      const lapseMessage = LAPSE_MESSAGES[selectSubscriptionStatus(getState())];
-      if (hadPlus && lapseMessage) {
-        dispatch(toastShown(lapseMessage));
+      const expiryMessage =
+        EXPIRY_MESSAGES[selectSubscriptionStatus(getState())];
+      if (hadPlus && expiryMessage) {
+        dispatch(toastShown(expiryMessage));
       }
     });
 

@@ -2,7 +2,7 @@ import {
   createCrownHistory,
   createWeeklyScans,
 } from '../../../test/historyFactories';
-import { buildChartData } from '../../domain/chartData';
+import { buildChartData } from '../../domain/history/chartData';
 import { ZONES } from '../../domain/zones';
 import { layOutChart } from '../chartLayout';
 

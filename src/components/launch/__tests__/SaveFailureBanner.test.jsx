@@ -1,5 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-import { pressButton } from '../../../../test/interactions';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { flushState } from '../../../store/thunks/persistence';
 
@@ -8,7 +8,7 @@ test('reports a failed write and stores the change on a retry', async () => {
   const { store, services } = await renderScreen('Settings');
   await store.dispatch(flushState());
   services.stateStorage.setMany.mockRejectedValueOnce(new Error('Disk full'));
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'Tuesday' }));
+  await pressControl('radio', 'Tuesday');
   const banner = await screen.findByText('Your latest changes aren’t saved');
 
   await pressButton('Save again');

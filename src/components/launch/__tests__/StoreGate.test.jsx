@@ -1,11 +1,8 @@
-import {
-  fireEventAsync,
-  renderAsync,
-  screen,
-} from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { useSelector } from 'react-redux';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
+import { pressButton } from '../../../../test/interactions';
 import { selectSettings } from '../../../store/slices/settingsSlice';
 import AppProviders from '../AppProviders';
 import StoreGate from '../StoreGate';
@@ -61,7 +58,7 @@ test('hides the native launch screen to show a failed read', async () => {
 test('opens the stored state when a failed read is retried', async () => {
   await renderGate(failFirstRead);
 
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(screen.getByText('Weekday 3')).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ function performGesture(testId, events) {
   });
 }
 
-function pinchAt(focalX, focalY, finalScale) {
+function pinchAtPoint(focalX, focalY, finalScale) {
   performGesture(
     'zoom-pinch',
     [1, 1, finalScale].map(scale => ({ scale, focalX, focalY })),
@@ -34,7 +34,7 @@ const getTransform = () =>
   getAnimatedStyle(screen.getByTestId('zoomed-content')).transform;
 
 test('zooms around the point between the fingers', () => {
-  pinchAt(100, 100, 2);
+  pinchAtPoint(100, 100, 2);
 
   expect(getTransform()).toEqual([
     { translateX: 50 },
@@ -47,13 +47,13 @@ test.each([
   [0.5, 1],
   [9, 5],
 ])('limits a pinch of %d to the scale %d', (pinchScale, scale) => {
-  pinchAt(150, 200, pinchScale);
+  pinchAtPoint(150, 200, pinchScale);
 
   expect(getTransform()).toContainEqual({ scale });
 });
 
 test('pans no further than the edge of the content', () => {
-  pinchAt(150, 200, 2);
+  pinchAtPoint(150, 200, 2);
 
   performGesture(
     'zoom-pan',

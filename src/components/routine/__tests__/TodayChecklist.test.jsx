@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createState } from '../../../../test/factories';
-import { pressControl } from '../../../../test/pressControl';
+import {
+  getCheckbox,
+  pressButton,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { createTreatment } from '../../../../test/routineFactories';
 
@@ -9,8 +13,6 @@ const tablet = createTreatment({ name: 'Tablet', doseNote: '1 mg' });
 
 const renderChecklist = options =>
   renderScreen('Home', { state: createState(options) });
-
-const getCheckbox = name => screen.getByRole('checkbox', { name });
 
 test('lists the doses from morning to evening', async () => {
   await renderChecklist({ treatments: [serum, tablet] });
@@ -58,7 +60,7 @@ test('says when nothing is due', async () => {
 test('opens the form when there is no treatment', async () => {
   const { getRouteName } = await renderChecklist();
 
-  await pressControl('button', /Add a treatment/);
+  await pressButton(/Add a treatment/);
 
   expect(getRouteName()).toBe('TreatmentForm');
 });

@@ -1,5 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { pressControl } from '../../../../test/pressControl';
+import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { selectSettings } from '../../../store/slices/settingsSlice';
 
@@ -19,7 +19,7 @@ test.each([
 ])('changes %s with the time picker', async (settingName, rowName) => {
   const { store } = await renderScreen('Settings');
 
-  await pressControl('button', rowName);
+  await pressButton(rowName);
   await fireEventAsync(getPicker(), 'confirm', new Date('2027-01-08T07:05'));
 
   expect(selectSettings(store.getState())[settingName]).toBe('07:05');

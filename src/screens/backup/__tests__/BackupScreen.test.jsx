@@ -1,11 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createScan, createState } from '../../../../test/factories';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 
 const createScans = scanCount =>
   Array.from({ length: scanCount }, () => createScan());
-const pressButton = name =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 test('shares a ZIP file named after the date', async () => {
   const { services } = await renderScreen('Backup');

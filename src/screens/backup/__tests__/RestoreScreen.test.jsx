@@ -1,16 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createBackupBytes,
   stubPickedFile,
 } from '../../../../test/backupFiles';
 import { createScan, createState } from '../../../../test/factories';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { selectAllScans } from '../../../store/slices/scansSlice';
 
 const backedUpScan = createScan({ localDate: '2026-07-17' });
 const currentScan = createScan();
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function chooseBackup(stateOptions) {
   const bytes = await createBackupBytes({ scans: [backedUpScan] });

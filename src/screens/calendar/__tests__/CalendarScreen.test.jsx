@@ -1,6 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { createScan, createState } from '../../../../test/factories';
-import { pressControl } from '../../../../test/pressControl';
+import {
+  getButton,
+  pressButton,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import {
   createArchivedTreatment,
@@ -41,17 +45,17 @@ describe('the month grid', () => {
   test('shows the days of the previous month', async () => {
     await renderCalendar();
 
-    await pressControl('button', 'Previous month');
+    await pressButton('Previous month');
 
     expect(getDay('Thursday 31 December')).toBeOnTheScreen();
   });
 
   test('returns to today from another month', async () => {
     await renderCalendar();
-    await pressControl('button', 'Next month');
+    await pressButton('Next month');
     await pressControl('radio', 'Sunday 28 February');
 
-    await pressControl('button', 'Today');
+    await pressButton('Today');
 
     expect(getDay('Today, Friday 8 January')).toBeChecked();
   });
@@ -69,9 +73,9 @@ describe('the scans of a date', () => {
   test('show their scores', async () => {
     await renderCalendar({ hasPlus: true, scans: [baseline, todayScan] });
 
-    expect(
-      screen.getByRole('button', { name: /Week 2 scan/ }),
-    ).toHaveTextContent(/Hairline63Crown56Temples55/);
+    expect(getButton(/Week 2 scan/)).toHaveTextContent(
+      /Hairline63Crown56Temples55/,
+    );
   });
 
   test('are all listed', async () => {
@@ -84,7 +88,7 @@ describe('the scans of a date', () => {
     const { getRouteName } = await renderCalendar({ scans: [baseline] });
 
     await pressControl('radio', 'Friday 1 January, scan');
-    await pressControl('button', /Baseline scan/);
+    await pressButton(/Baseline scan/);
 
     expect(getRouteName()).toBe('Result');
   });
@@ -95,7 +99,7 @@ describe('the scans of a date', () => {
       session: { isOnline: false },
     });
 
-    await pressControl('button', /Waiting to send/);
+    await pressButton(/Waiting to send/);
 
     expect(getRouteName()).toBe('Analysing');
   });
@@ -113,7 +117,7 @@ describe('a locked scan', () => {
   test('leads to the paywall', async () => {
     const { getRouteName } = await renderCalendar({ scans });
 
-    await pressControl('button', 'See Whorl Plus');
+    await pressButton('See Whorl Plus');
 
     expect(getRouteName()).toBe('Paywall');
   });
@@ -121,8 +125,8 @@ describe('a locked scan', () => {
   test('can be deleted', async () => {
     const { store } = await renderCalendar({ scans });
 
-    await pressControl('button', 'Delete scan');
-    await pressControl('button', 'Delete');
+    await pressButton('Delete scan');
+    await pressButton('Delete');
 
     expect(selectAllScans(store.getState())).toEqual([baseline]);
   });
@@ -178,7 +182,7 @@ test('announces the next scan on its date', async () => {
 test('names the year of a date in another year', async () => {
   await renderCalendar();
 
-  await pressControl('button', 'Previous month');
+  await pressButton('Previous month');
   await pressControl('radio', 'Thursday 31 December');
 
   expect(screen.getByText('31 December 2026')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import {
   createCrownHistory,
   createImportedPhoto,
 } from '../../../../test/historyFactories';
-import { pressControl } from '../../../../test/pressControl';
+import { pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 
 const renderCompare = ({

@@ -5,7 +5,7 @@ import {
   createStepScores,
   createWeeklyScans,
 } from '../../../../test/historyFactories';
-import { pressControl } from '../../../../test/pressControl';
+import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { createArchivedTreatment } from '../../../../test/routineFactories';
 
@@ -26,7 +26,7 @@ describe('for a free user', () => {
   test('the card opens the paywall', async () => {
     const { getRouteName } = await renderProgress([], { hasPlus: false });
 
-    await pressControl('button', 'See Whorl Plus');
+    await pressButton('See Whorl Plus');
 
     expect(getRouteName()).toBe('Paywall');
   });
@@ -35,7 +35,7 @@ describe('for a free user', () => {
 test('offers a scan when there are none', async () => {
   const { getRouteName } = await renderProgress([]);
 
-  await pressControl('button', 'Start scan');
+  await pressButton('Start scan');
 
   expect(getRouteName()).toBe('Capture');
 });
@@ -73,7 +73,7 @@ describe('long-term answer', () => {
   test('links "No clear change" to the first and latest photo of the range', async () => {
     await renderProgress(createWeeklyScans(30));
 
-    await pressControl('button', 'Compare photos');
+    await pressButton('Compare photos');
 
     expect(screen.getByText('in 26 weeks')).toBeOnTheScreen();
   });
@@ -132,7 +132,7 @@ describe('chart', () => {
   test('offers the whole history when the range has no scan', async () => {
     await renderProgress([createScan({ localDate: '2026-03-06' })]);
 
-    await pressControl('button', 'Show all scans');
+    await pressButton('Show all scans');
 
     expect(getChart()).toHaveAccessibleName(/^Chart of 1 scan\./);
   });
@@ -156,7 +156,7 @@ test.each([
 ])('opens %s', async (routeName, buttonName) => {
   const { getRouteName } = await renderProgress([createScan()]);
 
-  await pressControl('button', buttonName);
+  await pressButton(buttonName);
 
   expect(getRouteName()).toBe(routeName);
 });

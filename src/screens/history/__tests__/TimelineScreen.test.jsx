@@ -9,7 +9,11 @@ import {
   createImportedPhoto,
   createWeeklyScans,
 } from '../../../../test/historyFactories';
-import { pressControl } from '../../../../test/pressControl';
+import {
+  getButton,
+  pressButton,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { selectAllImportedPhotos } from '../../../store/slices/importedPhotosSlice';
 
@@ -35,9 +39,7 @@ test('shows the score of the page that was swiped to', async () => {
 
   fireEvent(screen.getByTestId('pager'), 'pageChange', 3);
 
-  expect(
-    screen.getByRole('button', { name: '1 January 2027, Week 4, score 44' }),
-  ).toBeOnTheScreen();
+  expect(getButton('1 January 2027, Week 4, score 44')).toBeOnTheScreen();
 });
 
 test('moves the pager to a pressed thumbnail', async () => {
@@ -69,7 +71,7 @@ test('keeps the scan when the zone changes', async () => {
 test('compares the current scan with the baseline', async () => {
   await renderTimeline({ scanId: 'scan-3' });
 
-  await pressControl('button', 'Compare this photo');
+  await pressButton('Compare this photo');
 
   expect(screen.getByLabelText('Difference: +2, in 2 weeks')).toBeOnTheScreen();
 });
@@ -77,7 +79,7 @@ test('compares the current scan with the baseline', async () => {
 test('offers an import when there are no photos', async () => {
   const { getRouteName } = await renderTimeline({}, { scans: [] });
 
-  await pressControl('button', 'Import earlier photos');
+  await pressButton('Import earlier photos');
 
   expect(getRouteName()).toBe('ImportPhotos');
 });
@@ -123,25 +125,25 @@ describe('an imported photo', () => {
       { importedPhotos: [IMPORTED_PHOTO] },
     );
     await app.services.files.writeText(IMPORTED_PHOTO.path, 'photo');
-    await pressControl('button', /^Edit imported photo/);
+    await pressButton(/^Edit imported photo/);
     return app;
   }
 
   async function deletePhoto() {
-    await pressControl('button', 'Delete photo');
-    await pressControl('button', 'Delete');
+    await pressButton('Delete photo');
+    await pressButton('Delete');
   }
 
   test('moves to the page of its new date', async () => {
     await openPhotoOptions();
 
-    await pressControl('button', /^Change date/);
+    await pressButton(/^Change date/);
     fireEvent(
       screen.getByTestId('date-time-picker'),
       'confirm',
       new Date(2026, 11, 20, 23),
     );
-    await pressControl('button', 'Dismiss');
+    await pressButton('Dismiss');
 
     expect(screen.getByRole('img')).toHaveAccessibleName(
       'Crown on 20 December 2026',

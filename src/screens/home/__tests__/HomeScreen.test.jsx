@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createScan, createState } from '../../../../test/factories';
-import { pressButton } from '../../../../test/interactions';
+import { getButton, pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import {
   createCapturingScan,
@@ -25,18 +25,14 @@ test('asks for a baseline and shows no score before the first scan', async () =>
 test('shows a free user the latest score with its delta and trend', async () => {
   await renderHome({ scans: twoScans });
 
-  expect(
-    screen.getByRole('button', { name: 'Crown 54, +4, Improving' }),
-  ).toBeOnTheScreen();
+  expect(getButton('Crown 54, +4, Improving')).toBeOnTheScreen();
 });
 
 test('marks a delta from a less reliable score', async () => {
   const previousScan = createLessReliableScan({ localDate: LAST_WEEK });
   await renderHome({ scans: [previousScan, createScan()] });
 
-  expect(
-    screen.getByRole('button', { name: /^Crown.*Less reliable$/ }),
-  ).toBeOnTheScreen();
+  expect(getButton(/^Crown.*Less reliable$/)).toBeOnTheScreen();
 });
 
 test('leads with the long-term answer for Whorl Plus', async () => {

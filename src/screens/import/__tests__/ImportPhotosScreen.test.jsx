@@ -1,11 +1,13 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import { createState } from '../../../../test/factories';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { selectAllImportedPhotos } from '../../../store/slices/importedPhotosSlice';
 import { selectAllScans } from '../../../store/slices/scansSlice';
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function pickPhotos(...localDates) {
   const app = await renderScreen('ImportPhotos', {
@@ -23,7 +25,7 @@ async function pickPhotos(...localDates) {
 
 async function chooseCrownForAll() {
   for (const option of await screen.findAllByRole('radio', { name: 'Crown' })) {
-    await userEvent.press(option);
+    await fireEventAsync.press(option);
   }
 }
 

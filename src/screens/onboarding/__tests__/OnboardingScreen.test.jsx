@@ -1,7 +1,7 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { createState } from '../../../../test/factories';
-import { pressControl } from '../../../../test/pressControl';
+import { enterText, pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { selectNotificationPermission } from '../../../store/slices/sessionSlice';
 
@@ -17,7 +17,7 @@ async function renderOnboarding(buttonNames = []) {
   });
   const rendered = await renderScreen('Onboarding', { state });
   for (const name of buttonNames) {
-    await pressControl('button', name);
+    await pressButton(name);
   }
   return rendered;
 }
@@ -62,8 +62,8 @@ test('preselects the current weekday as the scan day', async () => {
 test('lists a treatment that was added on the treatments step', async () => {
   await renderOnboarding([...BUTTONS_TO_TREATMENTS, 'Add a treatment']);
 
-  await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Serum');
-  await pressControl('button', 'Save');
+  await enterText('Name', 'Serum');
+  await pressButton('Save');
 
   expect(
     await screen.findByRole('button', { name: /Edit Serum/ }),
@@ -73,7 +73,7 @@ test('lists a treatment that was added on the treatments step', async () => {
 test('schedules reminders once notifications are allowed', async () => {
   const { services } = await renderOnboarding(BUTTONS_TO_NOTIFICATIONS);
 
-  await pressControl('button', 'Turn on reminders');
+  await pressButton('Turn on reminders');
 
   expect(services.reminders.scheduledReminders[0].id).toBe('scan-2027-01-15');
 });
@@ -84,7 +84,7 @@ test('leads to Home when notifications are denied', async () => {
   );
   services.reminders.setPermission('denied');
 
-  await pressControl('button', 'Turn on reminders');
+  await pressButton('Turn on reminders');
 
   expect(selectNotificationPermission(store.getState())).toBe('denied');
   expect(getRouteName()).toBe('Home');
@@ -95,7 +95,7 @@ test('leads to Home without the system prompt after "Not now"', async () => {
     BUTTONS_TO_NOTIFICATIONS,
   );
 
-  await pressControl('button', 'Not now');
+  await pressButton('Not now');
 
   expect(services.reminders.requestPermission).not.toHaveBeenCalled();
   expect(getRouteName()).toBe('Home');

@@ -4,7 +4,11 @@ import {
   createImportedPhoto,
   createWeeklyScans,
 } from '../../../../test/historyFactories';
-import { pressControl } from '../../../../test/pressControl';
+import {
+  getButton,
+  pressButton,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 
 const REPORT_PATH = 'temporary/report/whorl-report-2027-01-08.pdf';
@@ -28,7 +32,7 @@ async function startStalledReport({ pdf }) {
     }),
   );
   await act(async () => {
-    fireEvent.press(screen.getByRole('button', { name: 'Create report' }));
+    fireEvent.press(getButton('Create report'));
   });
   return () => act(async () => finishSaving());
 }
@@ -36,7 +40,7 @@ async function startStalledReport({ pdf }) {
 test('opens the share sheet with the PDF', async () => {
   const { services } = await renderReportScreen();
 
-  await pressControl('button', 'Create report');
+  await pressButton('Create report');
 
   expect(services.sharing.shareFile).toHaveBeenCalledWith(
     REPORT_PATH,
@@ -48,7 +52,7 @@ test('reports on the chosen range', async () => {
   const { services } = await renderReportScreen();
 
   await pressControl('radio', '3 months');
-  await pressControl('button', 'Create report');
+  await pressButton('Create report');
 
   expect(await services.files.readText(REPORT_PATH)).toContain(
     '9 Oct 2026 to 8 Jan 2027 · 14 scans',
@@ -60,14 +64,14 @@ test('shows progress while the PDF is being saved', async () => {
 
   await startStalledReport(services);
 
-  expect(screen.getByRole('button', { name: 'Creating report' })).toBeBusy();
+  expect(getButton('Creating report')).toBeBusy();
 });
 
 test('does not open the share sheet after the user has left', async () => {
   const { services } = await renderReportScreen();
   const finishSaving = await startStalledReport(services);
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
   await finishSaving();
 
   expect(services.sharing.shareFile).not.toHaveBeenCalled();
@@ -76,9 +80,9 @@ test('does not open the share sheet after the user has left', async () => {
 test('shares the same PDF again after a cancelled share sheet', async () => {
   const { services } = await renderReportScreen();
   services.sharing.shareFile.mockResolvedValueOnce(false);
-  await pressControl('button', 'Create report');
+  await pressButton('Create report');
 
-  await pressControl('button', 'Share report');
+  await pressButton('Share report');
 
   expect(services.sharing.shareFile).toHaveBeenCalledTimes(2);
   expect(services.pdf.savePdf).toHaveBeenCalledTimes(1);
@@ -96,7 +100,7 @@ test.each([
     );
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
-    await pressControl('button', 'Create report');
+    await pressButton('Create report');
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   },
@@ -114,7 +118,7 @@ test('can be created from imported photos alone', async () => {
     importedPhotos: [createImportedPhoto()],
   });
 
-  await pressControl('button', 'Create report');
+  await pressButton('Create report');
 
   expect(screen.getByText('Your report is ready')).toBeOnTheScreen();
 });

@@ -1,6 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { createState } from '../../../../test/factories';
-import { pressControl } from '../../../../test/pressControl';
+import {
+  getCheckbox,
+  pressButton,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import {
   createArchivedTreatment,
@@ -15,12 +19,10 @@ function renderRoutine(log, treatment = createTreatment({ name: 'Serum' })) {
   });
 }
 
-const getCheckbox = name => screen.getByRole('checkbox', { name });
-
 test('opens the form from the empty state', async () => {
   const { getRouteName } = await renderScreen('Routine');
 
-  await pressControl('button', 'Add a treatment');
+  await pressButton('Add a treatment');
 
   expect(getRouteName()).toBe('TreatmentForm');
 });
@@ -90,7 +92,7 @@ test('has a checkbox only for the dates on which a treatment is due', async () =
 test('restores an archived treatment', async () => {
   await renderRoutine('1', createArchivedTreatment({ stopDate: '2027-01-03' }));
 
-  await pressControl('button', 'Restore Serum');
+  await pressButton('Restore Serum');
 
   expect(getCheckbox('Serum, today')).toBeOnTheScreen();
 });

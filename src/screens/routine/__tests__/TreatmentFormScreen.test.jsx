@@ -1,12 +1,13 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createState } from '../../../../test/factories';
-import { pressControl } from '../../../../test/pressControl';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { createTreatment } from '../../../../test/routineFactories';
 import { selectAllTreatments } from '../../../store/slices/treatmentsSlice';
-
-const enterText = (label, text) =>
-  fireEventAsync.changeText(screen.getByLabelText(label), text);
 
 function renderEditForm(checkIns = {}) {
   const treatment = createTreatment({ name: 'Serum', weekdays: [1] });
@@ -34,13 +35,13 @@ describe('saving', () => {
     await pressControl('radio', 'Supplement');
     await pressControl('checkbox', 'Sunday');
     await pressControl('radio', 'Twice');
-    await pressControl('button', 'Start date, 8 January 2027');
+    await pressButton('Start date, 8 January 2027');
     await fireEventAsync(
       screen.getByTestId('date-time-picker'),
       'confirm',
       new Date('2026-07-01T23:30'),
     );
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(selectAllTreatments(store.getState())).toMatchObject([
       {
@@ -63,7 +64,7 @@ describe('saving', () => {
     const { store } = await renderEditForm();
 
     await enterText('Name', 'Foam');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(selectAllTreatments(store.getState())).toMatchObject([
       { id: 'serum', name: 'Foam' },
@@ -74,7 +75,7 @@ describe('saving', () => {
     const { getRouteName } = await renderScreen('TreatmentForm');
 
     await enterText('Name', 'Serum');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(getRouteName()).toBe('Home');
   });
@@ -82,7 +83,7 @@ describe('saving', () => {
   test('refuses an empty name', async () => {
     const { store } = await renderScreen('TreatmentForm');
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a name.');
     expect(selectAllTreatments(store.getState())).toEqual([]);
@@ -92,7 +93,7 @@ describe('saving', () => {
     await renderEditForm();
 
     await pressControl('checkbox', 'Monday');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Choose at least one day.',
@@ -104,14 +105,14 @@ describe('closing', () => {
   async function closeWithTypedName() {
     const rendered = await renderScreen('TreatmentForm');
     await enterText('Name', 'Ser');
-    await pressControl('button', 'Close');
+    await pressButton('Close');
     return rendered;
   }
 
   test('leaves an unchanged form at once', async () => {
     const { getRouteName } = await renderEditForm();
 
-    await pressControl('button', 'Close');
+    await pressButton('Close');
 
     expect(getRouteName()).toBe('Home');
   });
@@ -119,7 +120,7 @@ describe('closing', () => {
   test('keeps the typed text after "Keep editing"', async () => {
     await closeWithTypedName();
 
-    await pressControl('button', 'Keep editing');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ser');
   });
@@ -127,7 +128,7 @@ describe('closing', () => {
   test('leaves after "Discard"', async () => {
     const { getRouteName } = await closeWithTypedName();
 
-    await pressControl('button', 'Discard');
+    await pressButton('Discard');
 
     expect(getRouteName()).toBe('Home');
   });
@@ -137,8 +138,8 @@ describe('deleting', () => {
   test('removes the treatment after confirmation', async () => {
     const { store } = await renderEditForm();
 
-    await pressControl('button', 'Delete treatment');
-    await pressControl('button', 'Delete');
+    await pressButton('Delete treatment');
+    await pressButton('Delete');
 
     expect(selectAllTreatments(store.getState())).toEqual([]);
   });
@@ -146,8 +147,8 @@ describe('deleting', () => {
   test('keeps the treatment after cancellation', async () => {
     const { store } = await renderEditForm();
 
-    await pressControl('button', 'Delete treatment');
-    await pressControl('button', 'Cancel');
+    await pressButton('Delete treatment');
+    await pressButton('Cancel');
 
     expect(selectAllTreatments(store.getState())).toHaveLength(1);
   });
@@ -155,7 +156,7 @@ describe('deleting', () => {
   test('says that a treatment with check-ins is archived', async () => {
     await renderEditForm({ '2027-01': { serum: '0001' } });
 
-    await pressControl('button', 'Delete treatment');
+    await pressButton('Delete treatment');
 
     expect(screen.getByText(/Serum moves to Archived/)).toBeOnTheScreen();
   });

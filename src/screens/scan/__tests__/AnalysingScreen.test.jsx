@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createScan } from '../../../../test/factories';
 import { writeScanFiles } from '../../../../test/fakes/createFakeFiles';
-import { pressButton } from '../../../../test/interactions';
+import { getButton, pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import {
   createCapturingScan,
@@ -20,22 +20,22 @@ async function renderAnalysing(scan) {
 }
 
 /** Retries a failed scan and holds its request for `operation`. */
-async function submitUntil(operation) {
+async function retryAndPauseOperation(operation) {
   const { services } = await renderAnalysing(createScan({ status: 'failed' }));
   const pause = services.server.pauseOperation(operation);
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  fireEvent.press(getButton('Retry'));
   await act(() => pause.received);
   return services.server;
 }
 
 test('shows the upload', async () => {
-  await submitUntil('upload');
+  await retryAndPauseOperation('upload');
 
   expect(screen.getByText('Sending your photos')).toBeOnTheScreen();
 });
 
 test('marks each zone that the server has measured', async () => {
-  const server = await submitUntil('analyse');
+  const server = await retryAndPauseOperation('analyse');
 
   await act(async () =>
     server.sockets[0].emitEvent({
@@ -80,9 +80,7 @@ describe('a failed scan', () => {
   test('cannot be retried before its Retry-After time', async () => {
     await renderAnalysing(busyScan);
 
-    expect(
-      screen.getByRole('button', { name: 'Retry in 30 s' }),
-    ).toBeDisabled();
+    expect(getButton('Retry in 30 s')).toBeDisabled();
   });
 
   test('can be retried from its Retry-After time', async () => {
@@ -96,9 +94,7 @@ describe('a failed scan', () => {
   test('offers Delete in place of Retry after 3 attempts', async () => {
     await renderAnalysing(createScan({ status: 'failed', attempts: 3 }));
 
-    expect(
-      screen.getByRole('button', { name: 'Delete scan' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Delete scan')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
@@ -139,7 +135,7 @@ describe('an unusable photo', () => {
     expect(screen.getByText('Less reliable photo')).toBeOnTheScreen();
   });
 
-  test('gives way to a new scan after 6 days', async () => {
+  test('is replaced by a new scan after 6 days', async () => {
     await renderAnalysing(createRejectedScan({ localDate: '2027-01-01' }));
 
     await pressButton('Start a new scan');

@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createScan, createState } from '../../../../test/factories';
-import { pressButton } from '../../../../test/interactions';
+import { advanceTimers, pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { createSecondWeekState } from '../../../../test/scanFactories';
 import { setAppState } from '../../../../test/setAppState';
@@ -19,7 +19,7 @@ async function startThreeSecondCountdown() {
 
 async function advanceSeconds(secondCount) {
   for (let second = 0; second < secondCount; second++) {
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTimers(1000);
   }
 }
 

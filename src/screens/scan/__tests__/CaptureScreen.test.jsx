@@ -6,7 +6,11 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { createScan, createState } from '../../../../test/factories';
-import { pressButton } from '../../../../test/interactions';
+import {
+  advanceTimers,
+  getButton,
+  pressButton,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import {
   createSecondWeekState,
@@ -25,16 +29,16 @@ async function captureZone() {
   await pressButton('Use photo');
 }
 
-async function doubleTap(name) {
-  const button = screen.getByRole('button', { name });
+async function pressButtonTwice(name) {
+  const button = getButton(name);
   fireEvent.press(button);
   fireEvent.press(button);
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTimers(0);
 }
 
 async function closeScreen() {
   await pressButton('Close');
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTimers(1000);
 }
 
 test('moves to the crown after the hairline is accepted', async () => {
@@ -88,7 +92,7 @@ describe('a double tap', () => {
   test('on the shutter takes one photo', async () => {
     const { services } = await renderCapture();
 
-    await doubleTap('Take photo');
+    await pressButtonTwice('Take photo');
 
     expect(services.camera.capturePhoto).toHaveBeenCalledTimes(1);
   });
@@ -97,7 +101,7 @@ describe('a double tap', () => {
     const { services } = await renderCapture();
     await pressButton('Take photo');
 
-    await doubleTap('Use photo');
+    await pressButtonTwice('Use photo');
 
     const paths = services.imageResizer.saveJpeg.mock.calls.map(
       ([, path]) => path,
@@ -154,7 +158,7 @@ describe('a failure', () => {
     await captureZone();
 
     expect(screen.getByText(/^The photo couldn’t be saved/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Use photo' })).toBeEnabled();
+    expect(getButton('Use photo')).toBeEnabled();
   });
 
   test('of the camera session can be retried', async () => {
@@ -167,7 +171,7 @@ describe('a failure', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+    expect(getButton('Take photo')).toBeEnabled();
   });
 });
 

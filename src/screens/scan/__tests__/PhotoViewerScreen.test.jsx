@@ -5,6 +5,7 @@ import {
   createZoneResult,
 } from '../../../../test/factories';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
+import { pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { LAST_WEEK } from '../../../../test/scanFactories';
 import { mapZones } from '../../../domain/zones';
@@ -58,7 +59,7 @@ test('draws the coverage map when its switch is on', async () => {
 test('says when a zone’s coverage map cannot be read', async () => {
   await renderViewer();
 
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'Temples' }));
+  await pressControl('radio', 'Temples');
 
   expect(screen.getByText('There is no map for this photo')).toBeOnTheScreen();
 });

@@ -1,6 +1,10 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createScan, createState } from '../../../../test/factories';
-import { pressButton } from '../../../../test/interactions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import {
   createLessReliableScan,
@@ -46,16 +50,26 @@ test.each([
   },
 );
 
-test('shows the summary, the observations and the disclaimer', async () => {
+test('shows the summary', async () => {
   await renderResult({
     comparedScanId: 'baseline',
     summary: 'Your photos look the same.',
   });
 
   expect(screen.getByText('Your photos look the same.')).toBeOnTheScreen();
+});
+
+test('shows the observations of each zone', async () => {
+  await renderResult();
+
   expect(
     screen.getAllByText('Coverage is even from left to right.'),
   ).toHaveLength(3);
+});
+
+test('shows the disclaimer', async () => {
+  await renderResult();
+
   expect(screen.getByText(/not a medical device/)).toBeOnTheScreen();
 });
 
@@ -114,7 +128,7 @@ describe('scan options', () => {
 
   test('save a trimmed note when the sheet is dismissed', async () => {
     const { getScan } = await openOptions();
-    await fireEventAsync.changeText(screen.getByLabelText('Note'), ' Haircut ');
+    await enterText('Note', ' Haircut ');
 
     await pressButton('Dismiss');
 
@@ -127,7 +141,7 @@ describe('scan options', () => {
   ])('set %s with its switch', async (field, name) => {
     const { getScan } = await openOptions();
 
-    await fireEventAsync.press(screen.getByRole('switch', { name }));
+    await pressControl('switch', name);
 
     expect(getScan()[field]).toBe(true);
   });

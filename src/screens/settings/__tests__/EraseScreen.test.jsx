@@ -1,15 +1,14 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-import { pressButton } from '../../../../test/interactions';
+import { screen } from '@testing-library/react-native';
+import {
+  enterText,
+  getButton,
+  pressButton,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 
-const typeConfirmation = text =>
-  fireEventAsync.changeText(
-    screen.getByLabelText('Type ERASE to confirm'),
-    text,
-  );
+const typeConfirmation = text => enterText('Type ERASE to confirm', text);
 
-const getEraseButton = () =>
-  screen.getByRole('button', { name: 'Erase everything' });
+const getEraseButton = () => getButton('Erase everything');
 
 async function confirmErase({ isReachable }) {
   const context = await renderScreen('Erase');

@@ -1,11 +1,11 @@
-import {
-  fireEvent,
-  fireEventAsync,
-  screen,
-} from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createScan, createState } from '../../../../test/factories';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
-import { pressButton } from '../../../../test/interactions';
+import {
+  getButton,
+  pressButton,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { selectAccess } from '../../../store/selectors/access';
 
@@ -46,7 +46,7 @@ describe('the offer', () => {
   test('has no trial for a former subscriber', async () => {
     await renderPaywall({ entitlement: 'expired' });
 
-    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
+    expect(getButton('Subscribe')).toBeEnabled();
     expect(screen.queryByText('3 days free')).toBeNull();
   });
 
@@ -65,7 +65,7 @@ describe('the offer', () => {
   ])('links to %s', async (name, expectedText) => {
     await renderPaywall();
 
-    await fireEventAsync.press(screen.getByRole('link', { name }));
+    await pressControl('link', name);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -95,9 +95,9 @@ describe('a purchase', () => {
       .spyOn(services.billing, 'purchase')
       .mockReturnValue(new Promise(() => {}));
 
-    fireEvent.press(screen.getByRole('button', { name: START_TRIAL }));
+    fireEvent.press(getButton(START_TRIAL));
 
-    expect(screen.getByRole('button', { name: START_TRIAL })).toBeDisabled();
+    expect(getButton(START_TRIAL)).toBeDisabled();
   });
 });
 

@@ -3,7 +3,7 @@ import {
   createBackupBytes,
   exportBackupBytes,
   ignoreProgress,
-  readManifest,
+  parseBackupManifest,
 } from '../../../../test/backupFiles';
 import { createPhoto, createScan } from '../../../../test/factories';
 import { setUpStore } from '../../../../test/launchStore';
@@ -24,7 +24,7 @@ test('archives each photo, its thumbnail and the manifest', async () => {
 });
 
 test('omits the device and the entitlement', async () => {
-  const { history, ...metadata } = readManifest(
+  const { history, ...metadata } = parseBackupManifest(
     await createBackupBytes({ hasPlus: true }),
   );
 
@@ -47,7 +47,7 @@ test('lists a file that is missing from the phone instead of failing', async () 
   const app = await setUpStore({ scans: [scan] });
   await app.services.files.remove(photo.path);
 
-  const { missingPaths } = readManifest(await exportBackupBytes(app));
+  const { missingPaths } = parseBackupManifest(await exportBackupBytes(app));
 
   expect(missingPaths).toEqual(['photos/first.jpg']);
 });

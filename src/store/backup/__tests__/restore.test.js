@@ -16,7 +16,7 @@ import { selectHistory } from '../../selectors/backup';
 import { selectAllScans } from '../../slices/scansSlice';
 import { connectionChanged } from '../../slices/sessionSlice';
 import { restoreBackup } from '../../thunks/backup';
-import { deleteScan } from '../../thunks/capture';
+import { deleteScan } from '../../thunks/deletion';
 import { syncWithServer } from '../../thunks/lifecycle';
 import { stageBackup } from '../staging';
 
@@ -137,7 +137,7 @@ describe.each([
   });
 });
 
-test('a deletion that is still queued spares the restored photos', async () => {
+test('a deletion that is still queued keeps the restored photos', async () => {
   const app = await setUpStore({
     scans: [backedUpScan],
     session: { isOnline: false },

@@ -71,16 +71,16 @@ test('accepts a Zip64 archive', async () => {
   ]);
 });
 
-test('rejects a file that is not a ZIP archive as foreign', async () => {
+test('rejects a file that is not a ZIP archive as unrecognised', async () => {
   await expect(stageBytes(Buffer.from('%PDF-1.7'))).rejects.toMatchObject({
-    reason: 'foreign',
+    reason: 'unrecognised',
   });
 });
 
-test('rejects an archive without a manifest as foreign', async () => {
+test('rejects an archive without a manifest as unrecognised', async () => {
   await expect(
     stageBytes(removeEntry('whorl-backup.json')),
-  ).rejects.toMatchObject({ reason: 'foreign' });
+  ).rejects.toMatchObject({ reason: 'unrecognised' });
 });
 
 test.each([0, 10, 500, -30, -1])(
@@ -132,11 +132,11 @@ test('rejects a password-protected entry as encrypted', async () => {
   });
 });
 
-test('rejects a photo with one changed byte as damaged', async () => {
+test('rejects a photo with one changed byte as corrupt', async () => {
   const bytes = Buffer.from(backupBytes);
   bytes[bytes.indexOf(`photo ${scan.photos.crown.id}`)] += 1;
 
-  await expect(stageBytes(bytes)).rejects.toMatchObject({ reason: 'damaged' });
+  await expect(stageBytes(bytes)).rejects.toMatchObject({ reason: 'corrupt' });
 });
 
 test.each([
@@ -148,12 +148,12 @@ test.each([
     'a path outside the photo directory',
     scans => (scans[0].photos.crown.path = 'photos/../other.jpg'),
   ],
-])('rejects %s as damaged', async (_description, mutateScans) => {
+])('rejects %s as corrupt', async (_description, mutateScans) => {
   const bytes = editManifest(backupBytes, manifest =>
     mutateScans(manifest.history.scans),
   );
 
-  await expect(stageBytes(bytes)).rejects.toMatchObject({ reason: 'damaged' });
+  await expect(stageBytes(bytes)).rejects.toMatchObject({ reason: 'corrupt' });
 });
 
 test('leaves no extracted file after a rejection', async () => {

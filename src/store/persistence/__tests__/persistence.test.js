@@ -26,7 +26,7 @@ function createServicesWithEntries(entries) {
 const listWrittenKeys = ({ stateStorage }) =>
   stateStorage.setMany.mock.calls.map(([entries]) => Object.keys(entries));
 
-beforeAll(() => {
+beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation();
 });
 

@@ -11,10 +11,10 @@ import {
   timeZoneArbitrary,
 } from '../../../../test/routineArbitraries';
 import { createTreatmentValues } from '../../../../test/routineFactories';
-import { hasCheckIns } from '../../../domain/checkIns';
 import { addDays, listDates } from '../../../domain/dates';
-import { getDayStatus, listCheckIns } from '../../../domain/routineDay';
-import { listDoseIndexes } from '../../../domain/treatmentSchedule';
+import { hasCheckIns } from '../../../domain/routine/checkIns';
+import { getDayStatus, listCheckIns } from '../../../domain/routine/routineDay';
+import { listDoseIndexes } from '../../../domain/routine/treatmentSchedule';
 import { rootReducer } from '../../rootReducer';
 import { selectToday } from '../../slices/sessionSlice';
 import { refreshToday } from '../../thunks/lifecycle';

@@ -4,7 +4,7 @@ import { relaunchStore, setUpStore } from '../../../../test/launchStore';
 import { selectNeedsSync } from '../../selectors/sync';
 import { selectAllScans } from '../../slices/scansSlice';
 import { connectionChanged } from '../../slices/sessionSlice';
-import { deleteScan } from '../capture';
+import { deleteScan } from '../deletion';
 import { syncWithServer } from '../lifecycle';
 
 const scans = [createScan({ id: 'scan', status: 'pending' })];

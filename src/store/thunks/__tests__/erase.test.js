@@ -47,7 +47,7 @@ async function expectNothingRemains({ store, services }) {
   });
 }
 
-beforeAll(() => {
+beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation();
 });
 

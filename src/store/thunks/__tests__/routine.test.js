@@ -6,8 +6,8 @@ import {
   createTreatment,
   createTreatmentValues,
 } from '../../../../test/routineFactories';
-import { getDayStatus } from '../../../domain/routineDay';
-import { treatmentSchema } from '../../../domain/treatmentSchema';
+import { getDayStatus } from '../../../domain/routine/routineDay';
+import { treatmentSchema } from '../../../domain/routine/treatmentSchema';
 import {
   selectArchivedTreatments,
   selectRoutine,
