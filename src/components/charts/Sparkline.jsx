@@ -13,7 +13,7 @@ const HEIGHT = 26;
 const STROKE_WIDTH = 2;
 const SCAN_COUNT = 8;
 // Without a minimum, a change of one point would fill the whole height.
-const MIN_SCORE_SPAN = 12;
+const MIN_SCORE_SPAN = 18;
 
 function buildLinePath(scans, zone, width) {
   const getDay = scan => toDayNumber(scan.localDate);

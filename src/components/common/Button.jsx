@@ -15,6 +15,15 @@ const VARIANTS = {
   destructiveText: { color: 'error', containerColor: 'transparent' },
 };
 
+// A disabled label stays legible because it can carry a status, such as "Retry in 46 s".
+function getDisabledColors(variant) {
+  const isFilled = VARIANTS[variant].containerColor !== 'transparent';
+  return {
+    color: 'onSurfaceVariant',
+    containerColor: isFilled ? 'outlineVariant' : 'transparent',
+  };
+}
+
 /** A labelled button. Unlike Paper's, its label wraps at large text sizes. */
 export default function Button({
   variant = 'primary',
@@ -26,7 +35,8 @@ export default function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const { color, containerColor } = VARIANTS[variant];
+  const { color, containerColor } =
+    disabled && !isLoading ? getDisabledColors(variant) : VARIANTS[variant];
 
   return (
     <Touchable
@@ -68,6 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
+    opacity: 1,
   },
   label: { flexShrink: 1 },
 });

@@ -20,7 +20,13 @@ export default function ConfirmDialog({
     <ModalLayer label={title} onDismiss={onCancel} style={styles.layer}>
       <ScrollView
         alwaysBounceVertical={false}
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
+        style={[
+          styles.dialog,
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.outlineVariant,
+          },
+        ]}
         contentContainerStyle={styles.content}
       >
         <Typography role="heading" variant="heading">
@@ -46,7 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingBottom: 2 * spacing.xl,
   },
-  dialog: { flexGrow: 0, borderRadius: radii.sheet },
+  dialog: { flexGrow: 0, borderWidth: 1, borderRadius: radii.sheet },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
   actions: { gap: spacing.xs, marginTop: spacing.md },
 });

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { tones, useTheme } from '../../theme';
 import Icon from './Icon';
 
 const WIDTH = 200;
 const HEIGHT = 152;
+// A shorter screen gets a smaller picture, which keeps the actions in view.
+const FULL_SIZE_SCREEN_HEIGHT = 800;
 const SIDE_CARD = {
   x: -27,
   y: -36,
@@ -18,10 +20,16 @@ const SIDE_CARD = {
 export default function Illustration({ icon, tone = 'primary' }) {
   const { colors } = useTheme();
   const { color, containerColor } = tones[tone];
+  const { height } = useWindowDimensions();
+  const scale = Math.min(1, height / FULL_SIZE_SCREEN_HEIGHT);
 
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width={WIDTH} height={HEIGHT} viewBox="-100 -76 200 152">
+      <Svg
+        width={WIDTH * scale}
+        height={HEIGHT * scale}
+        viewBox="-100 -76 200 152"
+      >
         <Circle r={68} fill={colors[containerColor]} />
         <Path
           d="M -58 -46 A 74 74 0 0 1 -14 -72.7 M 58 46 A 74 74 0 0 1 14 72.7"
@@ -57,13 +65,13 @@ export default function Illustration({ icon, tone = 'primary' }) {
         <Circle cx={-80} cy={54} r={3.5} fill={colors[color]} opacity={0.4} />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.iconLayer]}>
-        <Icon name={icon} size={38} color={color} />
+        <Icon name={icon} size={38 * scale} color={color} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignSelf: 'center', width: WIDTH, height: HEIGHT },
+  illustration: { alignSelf: 'center' },
   iconLayer: { alignItems: 'center', justifyContent: 'center' },
 });

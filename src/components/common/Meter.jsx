@@ -28,5 +28,9 @@ export default function Meter({ label, percent, color = 'primary', style }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
+  bar: {
+    minWidth: BAR_HEIGHT,
+    height: BAR_HEIGHT,
+    borderRadius: BAR_HEIGHT / 2,
+  },
 });

@@ -4,8 +4,14 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
+const VARIANTS = {
+  fitted: { flexGrow: 0, paddingHorizontal: spacing.md },
+  stretched: { flexGrow: 1, paddingHorizontal: spacing.xs },
+};
+
 /** A compact outlined action, or a toggle when given `role` and `aria-checked`. */
 export default function PillButton({
+  variant = 'fitted',
   label,
   icon,
   color = 'primary',
@@ -13,11 +19,12 @@ export default function PillButton({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const { flexGrow, paddingHorizontal } = VARIANTS[variant];
 
   return (
     <Touchable
       aria-label={label}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, { flexGrow }]}
       {...touchableProps}
     >
       <View
@@ -26,6 +33,7 @@ export default function PillButton({
           {
             backgroundColor: colors[containerColor],
             borderColor: colors.outlineVariant,
+            paddingHorizontal,
           },
         ]}
       >
@@ -51,8 +59,8 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderRadius: radii.pill,

@@ -1,13 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useContext, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing, useTheme } from '../../theme';
+import ScrollArea from './ScrollArea';
 
 /**
  * A screen's frame: safe areas, keyboard avoidance, and a fixed `header` and
@@ -23,6 +20,16 @@ export default function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [viewportSize, handleLayout] = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  // The two heights are rounded separately, so they can differ by under 1.
+  const isOverflowing =
+    viewportSize !== null && contentHeight - viewportSize.height >= 1;
+  const borderColor = isOverflowing
+    ? colors.outlineVariant
+    : colors.transparent;
+  // The tab bar has a divider of its own.
+  const hasDivider = Boolean(footer) || !isAboveTabBar;
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
@@ -36,16 +43,18 @@ export default function Screen({
       <View style={[styles.fill, safeArea]}>
         {header}
         {isScrollable ? (
-          <ScrollView
+          <ScrollArea
             keyboardShouldPersistTaps="handled"
-            style={styles.fill}
+            onLayout={handleLayout}
+            onContentSizeChange={(width, height) => setContentHeight(height)}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
+        {hasDivider && <View style={[styles.divider, { borderColor }]} />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -61,8 +70,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.gutter,
   },
+  divider: { borderTopWidth: 1 },
   footer: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },

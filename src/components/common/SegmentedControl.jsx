@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '../../theme';
 import Touchable from './Touchable';
 import Typography from './Typography';
@@ -6,6 +6,9 @@ import Typography from './Typography';
 /** One choice from a short list of `{value, label}` options. */
 export default function SegmentedControl({ label, options, value, onChange }) {
   const { colors } = useTheme();
+  // Scaled with the text, so that four options wrap as two rows of two.
+  const minWidth =
+    TOUCH_TARGET_SIZE * Math.max(1, useWindowDimensions().fontScale);
 
   return (
     <View
@@ -22,7 +25,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, { minWidth }]}
           >
             <View
               style={[
@@ -49,7 +52,6 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.button },
   touchTarget: {
     flexGrow: 1,
-    minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     padding: spacing.xs,
   },

@@ -12,9 +12,9 @@ export default function Touchable({
       role={role}
       disabled={disabled}
       style={({ pressed }) => [
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
       {...pressableProps}
     />

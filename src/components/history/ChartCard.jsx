@@ -50,6 +50,7 @@ export default function ChartCard({ chartData }) {
           return (
             <PillButton
               key={zone}
+              variant="stretched"
               role="checkbox"
               aria-checked={isVisible}
               label={ZONE_LABELS[zone]}
@@ -88,7 +89,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.xs,
-    marginHorizontal: -spacing.xs,
+    marginHorizontal: -6,
   },
   selection: {
     marginHorizontal: -spacing.sm,

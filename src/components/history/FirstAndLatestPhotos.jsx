@@ -29,7 +29,7 @@ export default function FirstAndLatestPhotos({
     <StoredPhoto
       photo={scan.photos[zone]}
       caption={formatDate(scan.localDate, dateStyle)}
-      style={[styles.photo, styles[variant]]}
+      style={styles[variant]}
     />
   );
 
@@ -54,7 +54,6 @@ export default function FirstAndLatestPhotos({
 
 const styles = StyleSheet.create({
   photos: { flexDirection: 'row', gap: spacing.xs },
-  photo: { aspectRatio: PHOTO_ASPECT_RATIO },
-  small: { width: 70 },
-  large: { flex: 1, maxWidth: '50%' },
+  small: { width: 70, aspectRatio: PHOTO_ASPECT_RATIO },
+  large: { flex: 1, maxWidth: '50%', aspectRatio: 1 },
 });

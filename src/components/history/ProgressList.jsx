@@ -9,6 +9,7 @@ import {
 import { spacing } from '../../theme';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import { renderScrollArea } from '../common/ScrollArea';
 import SectionHeader from '../common/SectionHeader';
 import StatusMessage from '../common/StatusMessage';
 import ChartCard from './ChartCard';
@@ -65,6 +66,7 @@ export default function ProgressList() {
     <FlatList
       data={newestFirstScans}
       renderItem={renderScan}
+      renderScrollComponent={renderScrollArea}
       ListHeaderComponent={header}
       initialNumToRender={4}
       maxToRenderPerBatch={4}

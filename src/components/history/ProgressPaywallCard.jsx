@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import Button from '../common/Button';
 import Card from '../common/Card';
 import Illustration from '../common/Illustration';
 import ListRow from '../common/ListRow';
@@ -27,8 +25,6 @@ const BENEFITS = [
 
 /** What Progress shows with Whorl Plus. */
 export default function ProgressPaywallCard() {
-  const navigation = useNavigation();
-
   return (
     <Card style={styles.card}>
       <Illustration icon="chart-line" />
@@ -46,15 +42,16 @@ export default function ProgressPaywallCard() {
           <ListRow key={benefit.title} {...benefit} />
         ))}
       </View>
-      <Button
-        label="See Whorl Plus"
-        onPress={() => navigation.navigate('Paywall')}
-      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, padding: spacing.gutter },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.gutter,
+  },
   text: { gap: spacing.sm },
 });

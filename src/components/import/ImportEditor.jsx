@@ -4,6 +4,7 @@ import { formatCount } from '../../utils/format';
 import Button from '../common/Button';
 import DiscardGuard from '../common/DiscardGuard';
 import Screen from '../common/Screen';
+import { renderScrollArea } from '../common/ScrollArea';
 import Typography from '../common/Typography';
 import ImportDraftCard from './ImportDraftCard';
 import ImportFailure from './ImportFailure';
@@ -30,6 +31,7 @@ export default function ImportEditor({ header, photoImport }) {
       <FlatList
         data={drafts}
         keyExtractor={draft => draft.uri}
+        renderScrollComponent={renderScrollArea}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Typography color="onSurfaceVariant">

@@ -61,17 +61,9 @@ export default function ZoneResultCard({ scan, zone, onPhotoPress }) {
             style={styles.reliability}
           />
         )}
-        <View style={styles.observations}>
-          {observations.map((observation, index) => (
-            <Typography
-              key={index}
-              variant="secondary"
-              color="onSurfaceVariant"
-            >
-              {observation}
-            </Typography>
-          ))}
-        </View>
+        <Typography variant="secondary" color="onSurfaceVariant">
+          {observations.join(' ')}
+        </Typography>
       </View>
     </Card>
   );
@@ -102,6 +94,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  observations: { gap: spacing.xs },
   reliability: { alignSelf: 'flex-start', marginBottom: 2 },
 });

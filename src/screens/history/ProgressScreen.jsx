@@ -19,7 +19,15 @@ export default function ProgressScreen({ navigation }) {
 
   if (!hasPlus) {
     return (
-      <Screen header={<TabHeader title="Progress" />}>
+      <Screen
+        header={<TabHeader title="Progress" />}
+        footer={
+          <Button
+            label="See Whorl Plus"
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        }
+      >
         <ProgressPaywallCard />
       </Screen>
     );
