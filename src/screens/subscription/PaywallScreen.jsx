@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Banner from '../../components/common/Banner';
 import ListRow from '../../components/common/ListRow';
@@ -16,6 +16,9 @@ import { selectAccess } from '../../store/selectors/access';
 import { selectScoredScans } from '../../store/selectors/scans';
 import { spacing } from '../../theme';
 
+// On a shorter screen the price comes first, so that it is in view with the button.
+const MIN_HEIGHT_FOR_BENEFITS_FIRST = 780;
+
 function getTagline(scanCount) {
   if (scanCount === 0) {
     return 'Your first scan is free. Plus shows what follows.';
@@ -30,6 +33,8 @@ export default function PaywallScreen() {
   const paywall = usePaywall();
   const { hasPlus } = useSelector(selectAccess);
   const scanCount = useSelector(selectScoredScans).length;
+  const { height, fontScale } = useWindowDimensions();
+  const isPriceFirst = height / fontScale < MIN_HEIGHT_FOR_BENEFITS_FIRST;
   const { offer, status } = paywall;
   const notice = PAYWALL_NOTICES[status];
 
@@ -46,6 +51,7 @@ export default function PaywallScreen() {
           <WhorlMark size={60} />
         </ScreenHeader>
       }
+      footer={<PurchaseActions {...paywall} />}
     >
       <View style={styles.title}>
         <Typography
@@ -60,18 +66,21 @@ export default function PaywallScreen() {
           {getTagline(scanCount)}
         </Typography>
       </View>
-      <RowGroup>
-        {PLUS_BENEFITS.map(benefit => (
-          <ListRow key={benefit.title} {...benefit} />
-        ))}
-      </RowGroup>
-      {(offer || status === 'loading') && <OfferCard offer={offer} />}
-      {notice && <Banner {...notice} />}
-      <PurchaseActions {...paywall} />
+      <View style={[styles.details, isPriceFirst && styles.reversed]}>
+        <RowGroup>
+          {PLUS_BENEFITS.map(benefit => (
+            <ListRow key={benefit.title} {...benefit} />
+          ))}
+        </RowGroup>
+        {(offer || status === 'loading') && <OfferCard offer={offer} />}
+        {notice && <Banner {...notice} />}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { gap: spacing.xs },
+  title: { gap: spacing.xs, marginBottom: spacing.xs },
+  details: { gap: spacing.md },
+  reversed: { flexDirection: 'column-reverse' },
 });
