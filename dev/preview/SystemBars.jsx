@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 
-// Drawn twice in white: the first pass removes the screen's hue and the second
-// inverts its lightness, so the bars are neutral and legible on any screen.
-const BLEND_MODES = ['saturation', 'difference'];
+// Drawn three times in white: the passes remove the screen's hue, invert its
+// lightness and turn a light grey white, so the bars are legible on any screen.
+const BLEND_MODES = ['saturation', 'difference', 'overlay'];
 
 // A phone's status bar and home indicator.
 export default function SystemBars({ insets, now }) {

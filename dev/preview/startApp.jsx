@@ -1,4 +1,5 @@
 import { AppRegistry, Dimensions } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import App from '../../src/App';
 import { applyPendingScenario } from './applyPendingScenario';
 import { createPreviewServices } from './createPreviewServices';
@@ -19,6 +20,9 @@ export async function startApp(rootElement) {
   );
   await applyPendingScenario(services);
   simulateSystemEvents();
+
+  // On by default only on phones. Without it, the controls of an inactive tab stay focusable.
+  enableScreens();
 
   // react-native-web always reports 1. Screenshots with large text need the layout to adapt.
   Dimensions.get('window').fontScale = Number(query.get('fontScale') ?? 1);

@@ -2,7 +2,7 @@ import { lightColors } from '../../src/theme/colors';
 import { getScreenshotPath, takeScreenshot } from '../support/captureScreen';
 import { createDemoOptions } from '../support/demoHistory';
 import { expect, test } from '../support/fixtures';
-import { getButton, pressButtons } from '../support/interactions';
+import { getButton, openTab, pressButtons } from '../support/interactions';
 import { visitMainScreens } from '../support/mainScreens';
 import { captureZones, getCaptureStep } from '../support/scanSteps';
 
@@ -13,7 +13,7 @@ const STRIP_STYLE = `
 `;
 
 async function openCrownStep(page) {
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await pressButtons(page, 'Start scan');
   await captureZones(page, ['hairline']);
   await expect(getCaptureStep(page, 'crown')).toBeVisible();

@@ -3,7 +3,7 @@ import { scaleText } from './scaleText';
 import { FONT_SCALE, OUTPUT_DIRECTORY } from './settings';
 
 /** Runs in the page. Resolves when fonts and images have loaded and the DOM has stopped changing. */
-async function waitUntilRendered() {
+export async function waitUntilRendered() {
   const requiredIdleFrameCount = 6;
   // A spinner never stops changing.
   const maxFrameCount = 90;
@@ -32,22 +32,23 @@ async function waitUntilRendered() {
   await Promise.allSettled([...document.images].map(image => image.decode()));
 }
 
+export const getScreenshotPath = fileName =>
+  path.join(OUTPUT_DIRECTORY, 'screenshots', fileName);
+
+/** Resolves with a PNG of the rendered screen, and writes it to `filePath` if that is given. */
+export async function takeScreenshot(page, filePath) {
+  await page.evaluate(waitUntilRendered);
+  if (FONT_SCALE !== 1) {
+    await page.evaluate(scaleText, FONT_SCALE);
+    await page.evaluate(waitUntilRendered);
+  }
+  return page.screenshot({ path: filePath, animations: 'disabled' });
+}
+
 /** Writes `<name>-dark.png` and `<name>-light.png`. Assert that the state is visible first. */
 export async function captureScreen(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(waitUntilRendered);
-    if (FONT_SCALE !== 1) {
-      await page.evaluate(scaleText, FONT_SCALE);
-      await page.evaluate(waitUntilRendered);
-    }
-    await page.screenshot({
-      path: path.join(
-        OUTPUT_DIRECTORY,
-        'screenshots',
-        `${name}-${colorScheme}.png`,
-      ),
-      animations: 'disabled',
-    });
+    await takeScreenshot(page, getScreenshotPath(`${name}-${colorScheme}.png`));
   }
 }

@@ -1,5 +1,5 @@
 import { expect } from './fixtures';
-import { getHeading, pressButtons } from './interactions';
+import { getHeading, openTab, pressButtons } from './interactions';
 
 // Each screen is reached from the one before it.
 const MAIN_SCREENS = {
@@ -19,7 +19,7 @@ export async function visitMainScreens(page, onScreen) {
     const { buttons = [], tab, heading } = screen;
     await pressButtons(page, ...buttons);
     if (tab) {
-      await page.getByRole('tab', { name: tab }).click();
+      await openTab(page, tab);
     }
     await expect(getHeading(page, heading)).toBeVisible();
     await onScreen(name);
