@@ -1,19 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeEvent } from '../../content/chart';
 import { radii, spacing, useTheme } from '../../theme';
 import { formatDate } from '../../utils/format';
 import Typography from '../common/Typography';
 
+const BADGE_SIZE = 18;
+
 /** What each numbered marker on the chart stands for. */
 export default function MarkerKey({ markers }) {
   const { colors } = useTheme();
+  const minWidth = BADGE_SIZE * useWindowDimensions().fontScale;
 
   const renderEvent = (event, index, number) => (
     <View key={`${number}-${index}`} accessible style={styles.row}>
       <Typography
         variant="captionStrong"
         align="center"
-        style={[styles.number, { backgroundColor: colors.outlineVariant }]}
+        style={[
+          styles.number,
+          { minWidth, backgroundColor: colors.outlineVariant },
+        ]}
       >
         {number}
       </Typography>
@@ -47,7 +53,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   number: {
     overflow: 'hidden',
-    minWidth: 18,
     paddingHorizontal: 5,
     paddingVertical: 1,
     borderRadius: radii.pill,

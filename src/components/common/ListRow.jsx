@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import Icon from './Icon';
 import IconBadge from './IconBadge';
 import Touchable from './Touchable';
 import Typography from './Typography';
+
+// Below this width, scaled with the text, a long word needs the icon's space.
+const MIN_WIDTH_FOR_ICON = 210;
 
 /**
  * A title and subtitle between an `icon` (or `leading` element) and a `trailing`
@@ -20,12 +23,14 @@ export default function ListRow({
   style,
   ...containerProps
 }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = Boolean(icon) && width / fontScale >= MIN_WIDTH_FOR_ICON;
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
 
   return (
     <Container style={[styles.row, style]} {...containerProps}>
-      {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
+      {hasIcon ? <IconBadge icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <Typography
           variant="bodyStrong"

@@ -2,11 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { buildVariationNote } from '../../content/scanResult';
 import { ZONES } from '../../domain/zones';
-import { usePaidNavigation } from '../../hooks/usePaidNavigation';
-import { selectBaselineScan } from '../../store/selectors/scans';
 import { selectUsualVariation } from '../../store/selectors/trend';
 import Banner from '../common/Banner';
-import Button from '../common/Button';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import SummaryCard from './SummaryCard';
@@ -15,8 +12,6 @@ import ZoneResultCard from './ZoneResultCard';
 /** The summary, zone results and links of a scored scan. */
 export default function ResultDetails({ scan, onOpenOptions }) {
   const navigation = useNavigation();
-  const navigateToPaid = usePaidNavigation();
-  const baselineScan = useSelector(selectBaselineScan);
   const usualVariation = useSelector(selectUsualVariation);
   const variationNote = buildVariationNote(scan, usualVariation);
   const mappedZone = ZONES.find(zone => scan.results[zone].coverageMapPath);
@@ -35,18 +30,6 @@ export default function ResultDetails({ scan, onOpenOptions }) {
         />
       ))}
       {variationNote && <Banner message={variationNote} />}
-      {!scan.isBaseline && (
-        <Button
-          icon="compare"
-          label="Compare with baseline"
-          onPress={() =>
-            navigateToPaid('Compare', {
-              firstId: baselineScan.id,
-              secondId: scan.id,
-            })
-          }
-        />
-      )}
       <RowGroup>
         {mappedZone && (
           <ListRow
@@ -67,9 +50,6 @@ export default function ResultDetails({ scan, onOpenOptions }) {
           onPress={() => navigation.navigate('TextPage', { page: 'scores' })}
         />
       </RowGroup>
-      {scan.isBaseline && (
-        <Button label="Done" onPress={() => navigation.goBack()} />
-      )}
     </>
   );
 }

@@ -10,8 +10,8 @@ import Typography from '../common/Typography';
 import StoredPhoto from '../photos/StoredPhoto';
 import ScoreMeter from './ScoreMeter';
 
-// Below this width, scaled with the text, the details move under the photo.
-const MIN_DETAILS_WIDTH = 140;
+// Below this width, scaled with the text, the observations move under the photo.
+const MIN_WIDTH_FOR_COLUMNS = 350;
 
 function getReliabilityLabel({ isLessReliable, isDeltaLessReliable }) {
   if (isLessReliable) {
@@ -23,9 +23,15 @@ function getReliabilityLabel({ isLessReliable, isDeltaLessReliable }) {
 /** One zone's photo, score, trend and observations. */
 export default function ZoneResultCard({ scan, zone, onPhotoPress }) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= MIN_WIDTH_FOR_COLUMNS;
   const { score, delta, trend, observations } = scan.results[zone];
   const reliabilityLabel = getReliabilityLabel(scan.results[zone]);
+  const observationText = (
+    <Typography variant="secondary" color="onSurfaceVariant">
+      {observations.join(' ')}
+    </Typography>
+  );
 
   return (
     <Card
@@ -33,51 +39,52 @@ export default function ZoneResultCard({ scan, zone, onPhotoPress }) {
       aria-label={`${ZONE_LABELS[zone]} result`}
       style={styles.card}
     >
-      <Touchable aria-label={`View ${zone} photo`} onPress={onPhotoPress}>
-        <StoredPhoto photo={scan.photos[zone]} style={styles.photo}>
-          <View
-            style={[styles.expandBadge, { backgroundColor: colors.photoMask }]}
+      <View style={styles.row}>
+        <Touchable aria-label={`View ${zone} photo`} onPress={onPhotoPress}>
+          <StoredPhoto
+            photo={scan.photos[zone]}
+            style={[styles.photo, !hasColumns && styles.smallPhoto]}
           >
-            <Icon name="arrow-expand" size={14} color="onPhoto" />
+            <View
+              style={[
+                styles.expandBadge,
+                { backgroundColor: colors.photoMask },
+              ]}
+            >
+              <Icon name="arrow-expand" size={14} color="onPhoto" />
+            </View>
+          </StoredPhoto>
+        </Touchable>
+        <View style={styles.details}>
+          <View style={styles.titleRow}>
+            <Typography role="heading" variant="bodyStrong">
+              {ZONE_LABELS[zone]}
+            </Typography>
+            {trend && <TrendTag trend={trend} delta={delta} />}
+            {scan.isBaseline && <Tag icon="flag-outline" label="Baseline" />}
           </View>
-        </StoredPhoto>
-      </Touchable>
-      <View
-        style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}
-      >
-        <View style={styles.titleRow}>
-          <Typography role="heading" variant="bodyStrong">
-            {ZONE_LABELS[zone]}
-          </Typography>
-          {trend && <TrendTag trend={trend} delta={delta} />}
-          {scan.isBaseline && <Tag icon="flag-outline" label="Baseline" />}
+          <ScoreMeter zone={zone} score={score} />
+          {reliabilityLabel && (
+            <Tag
+              tone="warning"
+              icon="alert-outline"
+              label={reliabilityLabel}
+              style={styles.reliability}
+            />
+          )}
+          {hasColumns && observationText}
         </View>
-        <ScoreMeter zone={zone} score={score} />
-        {reliabilityLabel && (
-          <Tag
-            tone="warning"
-            icon="alert-outline"
-            label={reliabilityLabel}
-            style={styles.reliability}
-          />
-        )}
-        <Typography variant="secondary" color="onSurfaceVariant">
-          {observations.join(' ')}
-        </Typography>
       </View>
+      {!hasColumns && observationText}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
+  card: { gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   photo: { width: 96, aspectRatio: PHOTO_ASPECT_RATIO },
+  smallPhoto: { width: 66 },
   expandBadge: {
     position: 'absolute',
     right: 6,
@@ -85,8 +92,7 @@ const styles = StyleSheet.create({
     padding: 5,
     borderRadius: 12,
   },
-  // With flexShrink, Yoga would ignore flexBasis and the details would never wrap.
-  details: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  details: { flex: 1, gap: 2 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

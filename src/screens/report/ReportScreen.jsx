@@ -10,6 +10,7 @@ import RangeControl from '../../components/history/RangeControl';
 import ReportContents from '../../components/report/ReportContents';
 import { REPORT_FAILURES } from '../../content/report';
 import { useReportExport } from '../../hooks/useReportExport';
+import { useStartScan } from '../../hooks/useStartScan';
 import { selectReport } from '../../store/selectors/report';
 
 /** Makes a PDF for a doctor's visit and shares it. */
@@ -17,6 +18,7 @@ export default function ReportScreen({ navigation, route }) {
   const [range, setRange] = useState(route.params?.range ?? 'all');
   const report = useSelector(state => selectReport(state, range));
   const { status, failure, createReport, shareReport } = useReportExport();
+  const startScan = useStartScan();
   const header = <ScreenHeader title="Report for your doctor" />;
   const failureBanner = failure && (
     <Banner tone="error" {...REPORT_FAILURES[failure]} />
@@ -93,7 +95,13 @@ export default function ReportScreen({ navigation, route }) {
           icon="file-document-outline"
           title="Nothing to report in this period"
           message="A report needs at least one scan or imported photo."
-        />
+        >
+          <Button
+            icon="camera-outline"
+            label="Start scan"
+            onPress={startScan}
+          />
+        </StatusMessage>
       )}
     </Screen>
   );

@@ -6,7 +6,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import StatusMessage from '../../components/common/StatusMessage';
 import ResultDetails from '../../components/result/ResultDetails';
-import ResultDisclaimer from '../../components/result/ResultDisclaimer';
+import ResultFooter from '../../components/result/ResultFooter';
 import ScanOptionsSheet from '../../components/result/ScanOptionsSheet';
 import DeleteScanDialog from '../../components/scan/DeleteScanDialog';
 import { selectAccess } from '../../store/selectors/access';
@@ -46,7 +46,7 @@ export default function ResultScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={header} footer={!isLocked && <ResultDisclaimer />}>
+    <Screen header={header} footer={!isLocked && <ResultFooter scan={scan} />}>
       {isLocked ? (
         <StatusMessage
           icon="lock-outline"

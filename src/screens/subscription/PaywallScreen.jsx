@@ -62,7 +62,11 @@ export default function PaywallScreen() {
         >
           Whorl Plus
         </Typography>
-        <Typography color="onSurfaceVariant" align="center">
+        <Typography
+          color="onSurfaceVariant"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+        >
           {getTagline(scanCount)}
         </Typography>
       </View>

@@ -133,3 +133,11 @@ test('says when the range leaves out imported photos', async () => {
     screen.getByText('Choose All to include your earlier imported photos.'),
   ).toBeOnTheScreen();
 });
+
+test('offers a scan when there is nothing to report', async () => {
+  const { getRouteName } = await renderReportScreen({ scans: [] });
+
+  await pressButton('Start scan');
+
+  expect(getRouteName()).toBe('Capture');
+});
