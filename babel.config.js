@@ -13,12 +13,20 @@ const INLINE_API_URL_PLUGIN = [
   { include: ['WHORL_API_URL'] },
 ];
 
+// Loads a module at its first use, as Metro's `inlineRequires` does on a phone.
+const LAZY_IMPORT_OPTIONS = { lazyImportExportTransform: () => true };
+
 module.exports = api => {
   if (api.env('production')) {
     assertReleaseApiUrl(process.env.WHORL_API_URL);
   }
   return {
-    presets: ['module:@react-native/babel-preset'],
+    presets: [
+      [
+        'module:@react-native/babel-preset',
+        api.env('test') ? LAZY_IMPORT_OPTIONS : {},
+      ],
+    ],
     plugins: [
       // Tests set the variable at run time.
       ...(api.env('test') ? [] : [INLINE_API_URL_PLUGIN]),

@@ -11,16 +11,11 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs',
   '@sayem314',
   'd3-',
-  'delaunator',
   'exifreader',
   'immer',
   'internmap',
   'react-redux',
-  'redux',
-  'reselect',
-  'robust-predicates',
   'uuid',
-  'victory',
 ];
 
 module.exports = {
@@ -28,9 +23,14 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['src', 'dev', 'test'],
   testMatch: ['**/*.test.{js,jsx}'],
-  testTimeout: 60000,
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
+  // With a cold cache, the first screen test also transforms about 900 modules.
+  testTimeout: 120_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/setup.js'],
+  // victory-native requests ES builds; the CommonJS builds need no transform.
+  moduleNameMapper: { '^(victory-[a-z-]+)/es$': '$1' },
   transform: {
     '\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',

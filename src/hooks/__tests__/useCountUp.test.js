@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useCountUp } from '../useCountUp';
 
 jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated'),
+  Easing: jest.requireActual('react-native-reanimated').Easing,
   useReducedMotion: jest.fn(),
 }));
 jest.useFakeTimers();
