@@ -36,11 +36,8 @@ def sample_coverage_map(coverage_map: FloatArray, points: FloatArray) -> FloatAr
 
 def compute_scores(coverage_map: FloatArray, shape_index: int, side: int) -> dict[Zone, float]:
     """Return the covered percentage of each zone's area, with the temple on `side` (1 or -1)."""
-    return {
-        zone: 100
-        * float(np.average(coverage_map, weights=_build_zone_weights(shape_index, zone, side)))
-        for zone in ZONES
-    }
+    weights = {zone: _build_zone_weights(shape_index, zone, side) for zone in ZONES}
+    return {zone: 100 * float(np.average(coverage_map, weights=weights[zone])) for zone in ZONES}
 
 
 def _project_points(points: FloatArray) -> tuple[FloatArray, FloatArray, FloatArray]:

@@ -63,9 +63,8 @@ def grow_guides(person: Person, roots: FloatArray, point_count: int) -> FloatArr
         rise = np.clip((heights - sample_grid(field, points[-1])) / steps, -0.5, 0.85)
         directions = tangents * np.sqrt(1 - rise**2)[:, None] + normals * rise[:, None]
         # Below the skull's widest point, long hair hangs instead of following the surface.
-        hanging = compute_smoothstep(1, -2, points[-1][:, 1]) * compute_smoothstep(
-            2, 6, index * steps
-        )
+        hanging = compute_smoothstep(1, -2, points[-1][:, 1])
+        hanging *= compute_smoothstep(2, 6, index * steps)
         directions = mix_vectors(directions, DOWN, hanging * (rise < 0.1))
         points.append(to_float32(points[-1] + directions * steps[:, None]))
     return np.stack(points, axis=1)
@@ -89,11 +88,10 @@ def curl_guides(person: Person, guides: FloatArray) -> FloatArray:
 
 def _compute_lengths(hair: Hair, roots: FloatArray) -> FloatArray:
     ratio = hair.side_length_ratio
-    lengths = get_path_length(hair) * (ratio + (1 - ratio) * compute_top_weight(roots))
+    top_weight = compute_top_weight(roots)
+    lengths = get_path_length(hair) * (ratio + (1 - ratio) * top_weight)
     if hair.length < LENGTH_RANGES["long"][0]:
-        taper = compute_smoothstep(4, -1, compute_scalp_height(roots)) * (
-            1 - compute_top_weight(roots)
-        )
+        taper = compute_smoothstep(4, -1, compute_scalp_height(roots)) * (1 - top_weight)
         lengths *= 1 - 0.55 * taper
     if hair.style == "natural":
         lengths = np.minimum(lengths, MAX_FRINGE_CM + 0.7 * np.abs(compute_setback(roots)))
@@ -107,12 +105,8 @@ def _compute_flow(
     hair = person.hair
     x, y, z = points.T
     if hair.style == "swept_back":
-        return to_float32(
-            np.stack(
-                [0.03 * x + 0.08 * hair.parting_offset * (y > 3), 0.1 * z - 0.35, -np.ones_like(x)],
-                axis=-1,
-            )
-        )
+        lateral = 0.03 * x + 0.08 * hair.parting_offset * (y > 3)
+        return to_float32(np.stack([lateral, 0.1 * z - 0.35, -np.ones_like(x)], axis=-1))
     offsets = points - to_float32(hair.whorl_position)
     radial = normalize_vectors(offsets - normals * compute_dot(offsets, normals)[:, None])
     twist = hair.whorl_twist * np.exp(-compute_norm(offsets) / 4)

@@ -69,22 +69,23 @@ def render_head(person: Person, shot: Shot) -> Render:
     side = 1 if camera.position[0] >= 0 else -1
     zone_mask = np.zeros_like(coverage)
     if shot.view != "back":
-        zone_mask = _to_image(body, compute_zone_mask(body.head.points, shot.view, side))
+        zone_mask = _scatter_to_image(body, compute_zone_mask(body.head.points, shot.view, side))
+    visible_score = None
+    if zone_mask.any():
+        visible_score = 100 * float(np.average(coverage, weights=zone_mask))
     return Render(
         image=_encode_srgb(radiance),
         alpha=np.clip(foreground[..., 3], 0, 1),
         coverage=coverage,
-        scalp_mask=_to_image(body, compute_scalp_mask(body.head.points)),
+        scalp_mask=_scatter_to_image(body, compute_scalp_mask(body.head.points)),
         zone_mask=zone_mask,
         scores=compute_scores(coverage_map, person.skull.shape_index, side),
-        visible_score=100 * float(np.average(coverage, weights=zone_mask))
-        if zone_mask.any()
-        else None,
+        visible_score=visible_score,
         head_frame=camera.head_frame,
     )
 
 
-def _to_image(body: Body, head_values: FloatArray) -> FloatArray:
+def _scatter_to_image(body: Body, head_values: FloatArray) -> FloatArray:
     image = np.zeros_like(body.depth_buffer)
     np.put(image, body.head.pixel_indices, head_values)
     return image

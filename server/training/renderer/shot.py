@@ -118,16 +118,11 @@ def _sample_pose(rng: np.random.Generator, view: View) -> Pose:
         pitch = rng.triangular(56, 78, 112)
     else:
         yaw, pitch = yaw + 180, rng.uniform(50, 92)
-    return Pose(
-        yaw=yaw,
-        pitch=pitch,
-        roll=rng.triangular(-15, 0, 15),
-        distance=rng.uniform(30, 64),
-        neck_flexion=max(0, pitch) * rng.uniform(0.1, 0.7)
-        if abs(yaw) < 120
-        else rng.uniform(-15, 10),
-        neck_rotation=neck_rotation,
-    )
+    roll = rng.triangular(-15, 0, 15)
+    distance = rng.uniform(30, 64)
+    is_from_behind = abs(yaw) >= 120
+    neck_flexion = rng.uniform(-15, 10) if is_from_behind else max(0, pitch) * rng.uniform(0.1, 0.7)
+    return Pose(yaw, pitch, roll, distance, neck_flexion, neck_rotation)
 
 
 def _sample_light(rng: np.random.Generator) -> Light:

@@ -52,15 +52,13 @@ def _paint_face(
 ) -> FloatArray:
     face = person.face
     x, y, z = np.abs(points[:, 0]), points[:, 1], points[:, 2]
-    facial_hair = face.eyebrow_opacity * _compute_eyebrow_mask(
-        x, y
-    ) + face.beard_opacity * _compute_beard_mask(x, y, z)
+    eyebrows = face.eyebrow_opacity * _compute_eyebrow_mask(x, y)
+    beard = face.beard_opacity * _compute_beard_mask(x, y, z)
+    hair_opacity = 1 - np.exp(-2.5 * (eyebrows + beard) ** 1.5 * np.exp(-0.3 * grain))
     hair_color = np.outer(
         np.exp(0.2 * grain), 0.55 * to_linear(person.hair.color) + 0.15 * person.hair.grey_fraction
     )
-    albedo = mix_vectors(
-        albedo, hair_color, 1 - np.exp(-2.5 * facial_hair**1.5 * np.exp(-0.3 * grain))
-    )
+    albedo = mix_vectors(albedo, hair_color, hair_opacity)
     albedo = _paint_lips(albedo, x, y)
     albedo = _paint_eyes(albedo, x, y, face.eye_opening)
     if face.has_glasses:
@@ -102,7 +100,6 @@ def _paint_eyes(albedo: FloatArray, x: FloatArray, y: FloatArray, opening: float
     iris = compute_smoothstep(0.62, 0.5, np.hypot(x - EYE_X_CM, y - EYE_Y_CM))
     aperture = compute_smoothstep(0, 0.08, np.minimum(y - lower_lid, upper_lid - y))
     albedo = mix_vectors(albedo, mix_vectors(SCLERA_COLOR, DARK_FEATURE_COLOR, iris), aperture)
-    lashes = compute_smoothstep(0.14, 0.02, np.abs(y - upper_lid)) * compute_smoothstep(
-        -0.1, 0.4, arc
-    )
+    lashes = compute_smoothstep(0.14, 0.02, np.abs(y - upper_lid))
+    lashes *= compute_smoothstep(-0.1, 0.4, arc)
     return mix_vectors(albedo, DARK_FEATURE_COLOR, 0.85 * lashes)
