@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
-from training.backgrounds import Backgrounds, choose_item, sample_color
+from training.backgrounds import Backgrounds, sample_color
 from training.imaging import (
     blend_images,
     blur_image,
@@ -15,6 +15,7 @@ from training.imaging import (
     resize_image,
     warp_image,
 )
+from training.randomness import choose_item, sample_bernoulli
 from training.samples import Sample
 from whorl.analysis.geometry import (
     ByteArray,
@@ -66,14 +67,16 @@ def compose_scene(
     return blend_images(image, background, alpha)
 
 
-def crop_tightly(random: Generator, sample: Sample, cut_probability: float = 0) -> Sample:
+def crop_around_head(random: Generator, sample: Sample, cut_probability: float = 0) -> Sample:
     """Move the photo's edges close to the head and, with `cut_probability`, one edge into it."""
     center, radii = sample.frame[:2, 2], np.linalg.norm(sample.frame[:2, :2], axis=1)
     distances = random.uniform((0.95, 0.95, 0.95, 1.1), (1.35, 1.35, 1.35, 2))
-    if cut_probability and random.random() < cut_probability:
+    if sample_bernoulli(random, cut_probability):
         distances[random.integers(4)] = random.uniform(0.05, 0.9)
-    left, top = (center - radii * distances[:2]).clip(0).astype(int)
-    right, bottom = (center + radii * distances[2:]).astype(int)
+    # A mined frame can lie outside its image; the crop keeps at least one pixel.
+    last_pixel = np.subtract(sample.alpha.shape[::-1], 1)
+    left, top = (center - radii * distances[:2]).clip(0, last_pixel).astype(int)
+    right, bottom = (center + radii * distances[2:]).clip((left + 1, top + 1)).astype(int)
     return replace(
         sample,
         image=sample.image[top:bottom, left:right],
@@ -93,7 +96,9 @@ def cover_head(random: Generator, sample: Sample, backgrounds: Backgrounds) -> S
     alpha = warp_image(convert_to_bytes(cap * 255.0), matrix, size)[:height, :width]
     fabric = backgrounds.sample_background(random, size, minimum_zoom=2)[:height, :width]
     image = blend_images(fabric, sample.image, alpha)
-    return replace(sample, image=image, alpha=np.maximum(alpha, sample.alpha), view=View.COVERED)
+    return replace(
+        sample, image=image, alpha=np.maximum(alpha, sample.alpha), view=View.ZONE_HIDDEN
+    )
 
 
 def vary_sharpness(random: Generator, image: ByteArray) -> ByteArray:
@@ -124,7 +129,7 @@ def simulate_camera(random: Generator, image: ByteArray) -> ByteArray:
     x, y = create_grid(4, 1.2)
     light = 1 + random.uniform(-0.22, 0.22) * x + random.uniform(-0.22, 0.22) * y
     light = light + random.normal(0, 0.04, light.shape)
-    values *= cv2.resize(np.dstack([light] * 3).astype(np.float32), (size, size))
+    values = values * cv2.resize(np.dstack([light] * 3).astype(np.float32), (size, size))
 
     top, left = random.integers(0, len(NOISE) - size, 2)
     noise = NOISE[top : top + size, left : left + size]

@@ -1,8 +1,6 @@
 """Images without a head: backgrounds, head coverings and negative examples."""
 
-from collections.abc import Sequence
 from pathlib import Path
-from typing import TypeVar
 
 import cv2
 import numpy as np
@@ -10,6 +8,7 @@ from numpy.random import Generator
 
 from training.imaging import blend_images, blur_image, convert_to_bytes, resize_image, warp_image
 from training.photos import list_non_head_photos, read_pixels
+from training.randomness import choose_item
 from whorl.analysis.geometry import (
     ByteArray,
     create_grid,
@@ -21,12 +20,6 @@ from whorl.analysis.geometry import (
 
 SOURCE_SIZE = 320
 PATTERN_COUNT = 200
-
-Item = TypeVar("Item")
-
-
-def choose_item(random: Generator, items: Sequence[Item]) -> Item:
-    return items[int(random.integers(len(items)))]
 
 
 def sample_color(random: Generator) -> list[float]:

@@ -4,20 +4,35 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+import cv2
 import numpy as np
 from numpy.random import Generator
 
 from training import augmentation
-from training.backgrounds import Backgrounds, choose_item
+from training.backgrounds import Backgrounds
 from training.imaging import blend_images, convert_to_bytes, resize_image
+from training.randomness import choose_item, sample_bernoulli
 from training.render_samples import RenderSample
 from training.samples import PhotoSample, Sample
+from training.shadows import add_shadow
 from whorl.analysis.geometry import ByteArray, FloatArray, create_viewport
 from whorl.analysis.signature import COVERAGE_EXTENT, COVERAGE_INPUT_SIZE, View
 
 RENDER_COUNT = 16
+RENDER_PAIR_COUNT = 5
 NEGATIVE_COUNT = 3
+LOCATOR_DEVIATION = 0.04
 VIEWPORT = create_viewport(COVERAGE_INPUT_SIZE, COVERAGE_EXTENT)
+
+
+@dataclass(frozen=True)
+class Probabilities:
+    """The defaults are those of the last stage."""
+
+    shadow: float = 0.4
+    arbitrary_crown_roll: float = 0.9
+    fine_mixing_mask: float = 0.6
+    greyscale: float = 0.04
 
 
 @dataclass(frozen=True)
@@ -32,6 +47,8 @@ class Crop:
 @dataclass(frozen=True)
 class CoverageBatch:
     renders: list[RenderSample]
+    render_pair_count: int
+    """`renders` starts with this many pairs of shots of one person."""
     render_crops: list[Crop]
     photos: list[PhotoSample]
     """Consecutive pairs: two hairlines, two crowns, then both temples of one person."""
@@ -47,17 +64,15 @@ class CoverageBatch:
         return [self.render_crops, self.photo_crops, self.mixed_crops, self.unusable_crops]
 
 
-def sample_locator_error(random: Generator, view: View) -> FloatArray:
-    roll = random.normal(0, 8)
-    if view == View.TOP and random.random() < 0.4:
-        roll = random.uniform(-180, 180)
-    return augmentation.sample_jitter(random, 0.04, roll)
+def sample_mixing_mask(random: Generator, fine_probability: float) -> ByteArray:
+    def sample_field(minimum_size: int, maximum_size: int) -> FloatArray:
+        noise = random.integers(0, 256, random.integers(minimum_size, maximum_size, 2), np.uint8)
+        return resize_image(noise, COVERAGE_INPUT_SIZE, COVERAGE_INPUT_SIZE) - np.float32(128)
 
-
-def sample_mixing_mask(random: Generator) -> ByteArray:
-    noise = random.integers(0, 256, random.integers(2, 8, 2), np.uint8)
-    field = resize_image(noise, COVERAGE_INPUT_SIZE, COVERAGE_INPUT_SIZE).astype(np.float32)
-    return convert_to_bytes(128 + (field - 128) * random.uniform(2, 8))
+    field = sample_field(2, 8)
+    if sample_bernoulli(random, fine_probability):
+        field = 0.3 * field + sample_field(12, 100) + random.uniform(-60, 60)
+    return convert_to_bytes(128 + field * random.uniform(2, 8))
 
 
 class CoverageSampler:
@@ -66,7 +81,15 @@ class CoverageSampler:
         photos: Sequence[PhotoSample],
         renders: Sequence[RenderSample],
         backgrounds: Backgrounds,
+        mined_samples: Sequence[Sample],
+        retakes: Sequence[RenderSample],
+        probabilities: Probabilities,
     ) -> None:
+        """`retakes` are second shots of the first `renders`, in the same order."""
+        self.mined_samples = mined_samples
+        pairs = zip(renders, retakes, strict=False)
+        self.render_pairs = [pair for pair in pairs if pair[0].view != View.BACK]
+        self.probabilities = probabilities
         self.backgrounds = backgrounds
         self.renders = [render for render in renders if render.view != View.BACK]
         self.back_views = [sample for sample in (*photos, *renders) if sample.view == View.BACK]
@@ -78,13 +101,23 @@ class CoverageSampler:
 
     def draw_scene(self, random: Generator, sample: Sample, jitter: FloatArray) -> ByteArray:
         if random.random() < 0.35:
-            sample = augmentation.crop_tightly(random, sample)
+            sample = augmentation.crop_around_head(random, sample)
         background = self.backgrounds.sample_background(random, COVERAGE_INPUT_SIZE)
         return augmentation.compose_scene(random, sample, jitter @ VIEWPORT, background)
 
     def create_crop(self, random: Generator, sample: Sample) -> Crop:
-        jitter = sample_locator_error(random, sample.view)
+        roll = random.normal(0, 8)
+        if sample.view == View.TOP and random.random() < self.probabilities.arbitrary_crown_roll:
+            roll = random.uniform(-180, 180)
+        jitter = augmentation.sample_jitter(random, LOCATOR_DEVIATION, roll)
         return Crop(self.draw_scene(random, sample, jitter), jitter, sample.view)
+
+    def augment_appearance(self, random: Generator, image: ByteArray) -> ByteArray:
+        if sample_bernoulli(random, self.probabilities.shadow):
+            image = add_shadow(random, image)
+        if sample_bernoulli(random, self.probabilities.greyscale):
+            image = np.dstack([cv2.cvtColor(image, cv2.COLOR_RGB2GRAY)] * 3)
+        return augmentation.simulate_camera(random, image)
 
     def mix_crop(self, random: Generator, crop: Crop, other: Sample, mask: ByteArray) -> Crop:
         image = blend_images(crop.image, self.draw_scene(random, other, crop.jitter), mask)
@@ -98,19 +131,28 @@ class CoverageSampler:
             sample = augmentation.cover_head(random, sample, self.backgrounds)
         crops = [self.create_crop(random, sample)]
         for _ in range(NEGATIVE_COUNT):
+            if self.mined_samples and random.random() < 0.85:
+                crops.append(self.create_crop(random, choose_item(random, self.mined_samples)))
+                continue
             negative = self.backgrounds.sample_negative(random, COVERAGE_INPUT_SIZE)
             crops.append(Crop(negative, np.eye(3), View.NO_HEAD))
         return crops
 
     def sample_batch(self, random: Generator) -> CoverageBatch:
-        renders = [choose_item(random, self.renders) for _ in range(RENDER_COUNT)]
+        pair_count = RENDER_PAIR_COUNT if self.render_pairs else 0
+        pairs = [choose_item(random, self.render_pairs) for _ in range(pair_count)]
+        renders = [render for pair in pairs for render in pair]
+        renders += [choose_item(random, self.renders) for _ in range(RENDER_COUNT - len(renders))]
         views = (View.FRONT, View.FRONT, View.TOP, View.TOP)
         photos = [choose_item(random, self.photos[view]) for view in views]
         photos += choose_item(random, self.temple_pairs)
         photo_crops = [self.create_crop(random, photo) for photo in photos for _ in range(2)]
-        masks = [sample_mixing_mask(random) for _ in photos[::2]]
+        masks = [
+            sample_mixing_mask(random, self.probabilities.fine_mixing_mask) for _ in photos[::2]
+        ]
         return CoverageBatch(
             renders=renders,
+            render_pair_count=pair_count,
             render_crops=[self.create_crop(random, render) for render in renders],
             photos=photos,
             photo_crops=photo_crops,

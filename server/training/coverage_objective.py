@@ -8,7 +8,6 @@ from numpy.random import Generator
 from torch import Tensor
 from torch.nn import functional
 
-from training.augmentation import simulate_camera
 from training.coverage_batches import CoverageBatch, CoverageSampler, Crop
 from training.loop import Forward
 from whorl.analysis.signature import COVERAGE_EXTENT, COVERAGE_GRID_SIZE, ZONE_CHANNELS
@@ -19,17 +18,22 @@ WEAK_LABEL_TOLERANCE = 0.02
 
 @dataclass(frozen=True)
 class LossWeights:
-    render_coverage: float = 3
-    render_zone: float = 6
-    render_score: float = 4
-    weak_label: float = 2.2
-    score_agreement: float = 1.5
-    map_agreement: float = 0.5
-    zone_agreement: float = 1
-    zone_prior: float = 0.15
-    bilateral: float = 0.3
-    mixing: float = 0.7
-    view: float = 0.3
+    """The defaults are those of the last stage."""
+
+    render_coverage: float = 10
+    render_zone: float = 14
+    render_score: float = 10
+    render_squared_error: float = 25
+    render_agreement: float = 6
+    weak_label: float = 2
+    weak_label_squared_error: float = 12
+    score_agreement: float = 10
+    map_agreement: float = 1.5
+    zone_agreement: float = 0.5
+    zone_prior: float = 2
+    bilateral: float = 3
+    mixing: float = 3
+    view: float = 0.8
 
 
 def calculate_scores(maps: Tensor) -> Tensor:
@@ -57,11 +61,16 @@ def calculate_render_losses(logits: Tensor, batch: CoverageBatch) -> dict[str, T
     errors = functional.binary_cross_entropy_with_logits(logits, labels, reduction="none")
     true_scores = torch.tensor([render.score for render in batch.renders])
     scores = calculate_scores(logits.sigmoid())
-    return {
+    losses = {
         "render_coverage": average_in_zone(errors[:, 0], labels[:, 1] + 0.1).mean(),
         "render_zone": errors[:, 1].mean(),
         "render_score": functional.smooth_l1_loss(scores, true_scores, beta=0.02),
+        "render_squared_error": functional.mse_loss(scores, true_scores),
     }
+    if batch.render_pair_count:
+        first, second = (scores - true_scores)[: 2 * batch.render_pair_count].view(-1, 2).T
+        losses["render_agreement"] = functional.smooth_l1_loss(first, second, beta=0.06)
+    return losses
 
 
 def calculate_photo_losses(maps: Tensor, batch: CoverageBatch) -> dict[str, Tensor]:
@@ -72,6 +81,7 @@ def calculate_photo_losses(maps: Tensor, batch: CoverageBatch) -> dict[str, Tens
     label_errors = ((means + 0.02).sqrt() - (labels + 0.02).sqrt()).abs()
     return {
         "weak_label": (label_errors - WEAK_LABEL_TOLERANCE).relu().mean(),
+        "weak_label_squared_error": functional.mse_loss(means, labels),
         "score_agreement": functional.smooth_l1_loss(scores[:, 0], scores[:, 1], beta=0.01),
         "bilateral": (means[-1] - means[-2]).abs(),
     }
@@ -109,7 +119,7 @@ class CoverageObjective:
     def calculate_losses(self, forward: Forward, random: Generator) -> dict[str, Tensor]:
         batch = self.sampler.sample_batch(random)
         crops = [crop for group in batch.groups for crop in group]
-        images = np.stack([simulate_camera(random, crop.image) for crop in crops])
+        images = np.stack([self.sampler.augment_appearance(random, crop.image) for crop in crops])
         coverage_logits, zone_logits, view_logits = forward(torch.from_numpy(images))
 
         views = torch.tensor([crop.view for crop in crops])

@@ -10,9 +10,11 @@ import cv2
 
 from training.evaluation import photo_metrics, render_metrics, render_series
 from training.evaluation.metric import Metric
+from training.evaluation.rejection_metrics import measure_rejections
 from training.evaluation.scored_photos import score_photos
-from training.photos import list_non_head_photos, read_pixels
+from training.photos import list_head_photos, list_non_head_photos, read_pixels
 from whorl.analysis.scorer import WEIGHTS_DIRECTORY, load_scorer
+from whorl.analysis.signature import View
 from whorl.analysis.types import Scorer
 
 # Cache subdirectory, scene factory, number of people, measurement.
@@ -31,7 +33,9 @@ def evaluate_photos(scorer: Scorer, photo_directory: Path) -> Iterator[Metric]:
     yield from photo_metrics.measure_retakes(scorer, photos)
     yield from photo_metrics.measure_reframing(scorer, photos, non_heads)
     yield from photo_metrics.measure_thinning(scorer, photos)
-    yield from photo_metrics.measure_rejections(scorer, photos, non_heads)
+    sources = list_head_photos(photo_directory, "validation")
+    back_views = [read_pixels(source.path) for source in sources if source.view == View.BACK]
+    yield from measure_rejections(scorer, photos, back_views, non_heads)
 
 
 def evaluate_renders(scorer: Scorer, cache_directory: Path) -> Iterator[Metric]:

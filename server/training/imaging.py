@@ -30,7 +30,7 @@ def warp_image(
     border_color: Sequence[float] = (0, 0, 0),
 ) -> ByteArray:
     """Sample a `size` x `size` image through a matrix in continuous pixel coordinates."""
-    while calculate_scale(output_to_source) > MAXIMUM_SAMPLING_STEP:
+    while calculate_scale(output_to_source) > MAXIMUM_SAMPLING_STEP and min(image.shape[:2]) > 1:
         height, width = image.shape[0] // 2, image.shape[1] // 2
         image = resize_image(image[: 2 * height, : 2 * width], width, height)
         output_to_source = create_scaling(0.5) @ output_to_source

@@ -12,19 +12,22 @@ from torch.nn import functional
 from training.augmentation import (
     compose_scene,
     cover_head,
-    crop_tightly,
+    crop_around_head,
     sample_jitter,
     simulate_camera,
 )
-from training.backgrounds import Backgrounds, choose_item
+from training.backgrounds import Backgrounds
 from training.loop import Forward
+from training.randomness import choose_item
 from training.samples import Sample
 from whorl.analysis import geometry
 from whorl.analysis.geometry import ByteArray, FloatArray
 from whorl.analysis.signature import LOCATOR_EXTENT, LOCATOR_GRID_SIZE, LOCATOR_INPUT_SIZE, View
 
 HEAD_COUNT = 26
-NEGATIVE_COUNT = 6
+NEGATIVE_COUNT = 7
+# Inference classifies the view only on a refined crop.
+IGNORED_VIEW = -1
 # Follows the order of `encode_frame`.
 PARAMETER_WEIGHTS = torch.tensor([2, 2, 2, 2, 2, 0.7, 0.7])
 
@@ -87,42 +90,52 @@ class LocatorObjective:
     photos: Sequence[Sample]
     renders: Sequence[Sample]
     backgrounds: Backgrounds
+    mined_samples: Sequence[Sample]
 
-    def create_example(self, random: Generator) -> tuple[ByteArray, FloatArray, View]:
+    def create_example(self, random: Generator) -> tuple[ByteArray, FloatArray, int]:
         is_render = bool(self.renders) and random.random() < 0.55
         sample = choose_item(random, self.renders if is_render else self.photos)
         if random.random() < 0.3:
-            sample = crop_tightly(random, sample, cut_probability=0.3)
+            sample = crop_around_head(random, sample, cut_probability=0.3)
         if sample.view in (View.FRONT, View.SIDE) and random.random() < 0.06:
             sample = cover_head(random, sample, self.backgrounds)
         is_first_pass = random.random() < 0.45
         frame = (sample_photo_framing if is_first_pass else sample_crop_framing)(random, sample)
-        output_to_head = np.linalg.inv(frame) @ geometry.create_viewport(LOCATOR_INPUT_SIZE, 1)
-        background = self.backgrounds.sample_background(random, LOCATOR_INPUT_SIZE)
-        image = compose_scene(random, sample, output_to_head, background)
+        image = self.draw_scene(random, sample, frame)
         if is_first_pass and random.random() < 0.6:
             add_letterbox(random, image, frame)
         if np.linalg.det(frame) < 0:
             frame = frame @ geometry.MIRROR
-        return image, geometry.encode_frame(frame), sample.view
+        return image, geometry.encode_frame(frame), IGNORED_VIEW if is_first_pass else sample.view
 
-    def create_negative(self, random: Generator) -> ByteArray:
+    def draw_scene(self, random: Generator, sample: Sample, frame: FloatArray) -> ByteArray:
+        output_to_head = np.linalg.inv(frame) @ geometry.create_viewport(LOCATOR_INPUT_SIZE, 1)
+        background = self.backgrounds.sample_background(random, LOCATOR_INPUT_SIZE)
+        return compose_scene(random, sample, output_to_head, background)
+
+    def create_negative(self, random: Generator) -> tuple[ByteArray, View]:
+        if self.mined_samples and random.random() < 0.8:
+            sample = choose_item(random, self.mined_samples)
+            return self.draw_scene(random, sample, sample_crop_framing(random, sample)), sample.view
         image = self.backgrounds.sample_negative(random, LOCATOR_INPUT_SIZE)
         for _ in range(random.poisson(0.5)):
             add_letterbox(random, image, geometry.create_scaling(0.5))
-        return image
+        return image, View.NO_HEAD
 
     def calculate_losses(self, forward: Forward, random: Generator) -> dict[str, Tensor]:
         examples = [self.create_example(random) for _ in range(HEAD_COUNT)]
         heads, targets, views = zip(*examples, strict=True)
-        negatives = [self.create_negative(random) for _ in range(NEGATIVE_COUNT)]
+        negative_examples = [self.create_negative(random) for _ in range(NEGATIVE_COUNT)]
+        negatives, negative_views = zip(*negative_examples, strict=True)
         images = np.stack([simulate_camera(random, image) for image in (*heads, *negatives)])
         center_logits, parameters, view_logits = forward(torch.from_numpy(images))
-        view_targets = torch.tensor([*views, *[View.NO_HEAD] * NEGATIVE_COUNT])
+        view_targets = torch.tensor([*views, *negative_views])
         losses = calculate_frame_losses(
             center_logits[:HEAD_COUNT],
             parameters[:HEAD_COUNT],
             torch.from_numpy(np.stack(targets)).float(),
         )
-        losses["view"] = functional.cross_entropy(view_logits, view_targets, label_smoothing=0.02)
+        losses["view"] = functional.cross_entropy(
+            view_logits, view_targets, ignore_index=IGNORED_VIEW, label_smoothing=0.02
+        )
         return losses

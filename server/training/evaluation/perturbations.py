@@ -1,4 +1,4 @@
-"""Changes to a photo that evaluation applies. They share no code with training's augmentation."""
+"""Changes to a photo that evaluation applies, written separately from training's augmentation."""
 
 import cv2
 import numpy as np
@@ -20,7 +20,7 @@ def simulate_retake(random: Generator, image: ByteArray, gamma: float) -> ByteAr
     matrix = cv2.getRotationMatrix2D(
         (width / 2, height / 2), random.uniform(-8, 8), random.uniform(0.92, 1.08)
     )
-    matrix[:, 2] += random.uniform(-0.04, 0.04, 2) * (width, height)
+    matrix[:, 2] = matrix[:, 2] + random.uniform(-0.04, 0.04, 2) * (width, height)
     moved = cv2.warpAffine(image, matrix, (width, height), borderMode=cv2.BORDER_REFLECT)
 
     angle = random.uniform(0, 2 * np.pi)
@@ -49,7 +49,7 @@ def reframe_photo(random: Generator, image: ByteArray, background: ByteArray) ->
     return frame
 
 
-def thin_hair(
+def draw_scalp_strokes(
     random: Generator, image: ByteArray, head: BoundingBox, skin_color: ByteArray
 ) -> ByteArray:
     """Draw fine strokes of `skin_color` over about a sixth of the cranium."""
@@ -64,3 +64,15 @@ def thin_hair(
         end = start + 0.06 * direction + radii * random.normal(0, 0.02, 2)
         cv2.line(alpha, start.astype(int).tolist(), end.astype(int).tolist(), [255], 1, cv2.LINE_AA)
     return blend_images(np.full_like(image, skin_color), image, alpha)
+
+
+def fade_hair(
+    random: Generator, image: ByteArray, head: BoundingBox, skin_color: ByteArray
+) -> ByteArray:
+    """Blend the cranium unevenly towards `skin_color`, by about a sixth."""
+    height, width = image.shape[:2]
+    x = (np.linspace(0, 1, width) - head.x) / head.width * 2 - 1
+    y = (np.linspace(0, 1, height) - head.y) / head.height * 2 - 1
+    cranium = np.clip((1 - np.hypot(x, y[:, None])) / 0.1, 0, 1)
+    opacity = resize_image(random.integers(0, 85, (32, 32), np.uint8), width, height)
+    return blend_images(np.full_like(image, skin_color), image, convert_to_bytes(cranium * opacity))

@@ -7,7 +7,12 @@ import numpy as np
 
 from training.evaluation import statistics
 from training.evaluation.metric import Metric
-from training.evaluation.perturbations import reframe_photo, simulate_retake, thin_hair
+from training.evaluation.perturbations import (
+    draw_scalp_strokes,
+    fade_hair,
+    reframe_photo,
+    simulate_retake,
+)
 from training.evaluation.scored_photos import ScoredPhoto, measure_pixels
 from training.evaluation.statistics import calculate_percentage
 from whorl.analysis.geometry import ByteArray
@@ -90,35 +95,18 @@ def estimate_skin_color(hairline_photo: ScoredPhoto) -> ByteArray:
 
 
 def measure_thinning(scorer: Scorer, photos: list[ScoredPhoto]) -> Iterator[Metric]:
-    random = np.random.default_rng(0)
+    photos = [photo for photo in photos if photo.source.norwood_level <= MAXIMUM_THINNED_LEVEL]
     hairlines = {photo.source.person: photo for photo in photos if photo.zone == Zone.HAIRLINE}
-    series = []
-    for photo in photos:
-        if photo.source.norwood_level > MAXIMUM_THINNED_LEVEL:
-            continue
-        skin_color = estimate_skin_color(hairlines[photo.source.person])
-        image, scores = photo.image, [photo.measurement.score]
-        for _ in range(THINNING_STEP_COUNT):
-            image = thin_hair(random, image, photo.measurement.head_bounding_box, skin_color)
-            scores.append(measure_pixels(scorer, image, photo.zone).score)
-        series.append(scores)
-    falls = -np.diff(series)
-    yield Metric("Digital thinning: steps where the score falls %", 100 * (falls > 0).mean(), 100)
-    yield Metric("Digital thinning: smallest mean fall of a step", falls.mean(0).min())
-
-
-def measure_rejections(
-    scorer: Scorer, photos: list[ScoredPhoto], non_heads: list[ByteArray]
-) -> Iterator[Metric]:
-    def is_rejected(image: ByteArray, zone: Zone) -> bool:
-        return measure_pixels(scorer, image, zone).rejection_reason is not None
-
-    outcomes = [photo.measurement.rejection_reason is not None for photo in photos]
-    yield Metric("Ordinary head photos rejected %", calculate_percentage(outcomes), maximum=2)
-    outcomes = [is_rejected(image, zone) for image in non_heads for zone in Zone]
-    yield Metric("Photos without a head rejected %", calculate_percentage(outcomes), minimum=95)
-    outcomes = [
-        is_rejected(photo.image, Zone.CROWN if photo.zone == Zone.TEMPLES else Zone.TEMPLES)
-        for photo in photos
-    ]
-    yield Metric("Photos of the wrong view rejected %", calculate_percentage(outcomes))
+    for name, thin_hair in (("strokes", draw_scalp_strokes), ("fading", fade_hair)):
+        random = np.random.default_rng(0)
+        series = []
+        for photo in photos:
+            skin_color = estimate_skin_color(hairlines[photo.source.person])
+            image, scores = photo.image, [photo.measurement.score]
+            for _ in range(THINNING_STEP_COUNT):
+                image = thin_hair(random, image, photo.measurement.head_bounding_box, skin_color)
+                scores.append(measure_pixels(scorer, image, photo.zone).score)
+            series.append(scores)
+        falls = -np.diff(series)
+        yield Metric(f"Thinning by {name}: steps that fall %", 100 * (falls > 0).mean(), 100)
+        yield Metric(f"Thinning by {name}: smallest mean fall of a step", falls.mean(0).min())

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from itertools import pairwise
 from pathlib import Path
 
+import cv2
 import numpy as np
 
 from training.evaluation.scored_photos import ScoredPhoto, measure_pixels, score_photos
@@ -28,10 +29,16 @@ def change_exposure(image: ByteArray, stops: float) -> ByteArray:
     return convert_to_bytes(image * np.float32(2 ** (stops / 2.2)) + noise)
 
 
+def shake_image(image: ByteArray, pixel_count: float) -> ByteArray:
+    return np.asarray(cv2.blur(image, (round(pixel_count), 1)))
+
+
+SHARPNESS_BIN_EDGES = (0, 0.001, 0.2, 0.4, 1)
 SWEEPS = (
-    Sweep("brightness", change_exposure, (-3, -5, -6, -7, -9), (0, 0.08, 0.12, 0.16, 0.2, 0.3, 1)),
-    Sweep("clipped_fraction", change_exposure, (1, 2, 3, 4), (0, 0.05, 0.15, 0.3, 0.45, 0.6, 1)),
-    Sweep("sharpness", blur_image, (2, 4, 6, 8, 12), (0, 0.001, 0.1, 0.2, 0.4, 0.7, 1)),
+    Sweep("brightness", change_exposure, (-3, -5, -6, -7, -9), (0, 0.1, 0.15, 0.2, 1)),
+    Sweep("clipped_fraction", change_exposure, (1, 2, 3, 4), (0, 0.05, 0.12, 0.25, 0.5, 1)),
+    Sweep("sharpness", blur_image, (2, 4, 6, 8, 12), SHARPNESS_BIN_EDGES),
+    Sweep("sharpness", shake_image, (9, 17, 25, 45), SHARPNESS_BIN_EDGES),
 )
 
 
@@ -63,7 +70,7 @@ def main() -> None:
     scorer = load_scorer(arguments.weights_directory)
     photos = score_photos(scorer, arguments.photo_directory, "validation")
     for sweep in SWEEPS:
-        print(*run_sweep(scorer, photos, sweep), sep="\n")
+        print(sweep.degrade_image.__name__, *run_sweep(scorer, photos, sweep), sep="\n")
 
 
 if __name__ == "__main__":

@@ -31,10 +31,10 @@ class Sample:
     metadata: dict[str, Any]
 
 
-def write_sample(path: Path, index: int, size: int) -> None:
-    """Render the person and shot with seed `index`. Readers never see a partial file."""
+def write_sample(path: Path, index: int, size: int, shot_seed_offset: int) -> None:
+    """Render the person with seed `index`. Readers never see a partial file."""
     view = sample_option(create_rng(index, "view"), VIEW_WEIGHTS)
-    person, shot = sample_person(index), sample_shot(index, view, size, size)
+    person, shot = sample_person(index), sample_shot(index + shot_seed_offset, view, size, size)
     render = render_head(person, shot)
     metadata = {
         "index": index,
@@ -59,10 +59,12 @@ def load_sample(path: Path) -> Sample:
         return Sample(metadata=json.loads(archive["metadata"].item()), **arrays)
 
 
-def write_dataset(output_directory: Path, indices: range, size: int) -> None:
+def write_dataset(
+    output_directory: Path, indices: range, size: int, shot_seed_offset: int = 0
+) -> None:
     output_directory.mkdir(parents=True, exist_ok=True)
     for index in indices:
-        write_sample(output_directory / f"{index:06d}.npz", index, size)
+        write_sample(output_directory / f"{index:06d}.npz", index, size, shot_seed_offset)
 
 
 def main() -> None:
@@ -72,10 +74,16 @@ def main() -> None:
     parser.add_argument("--start", type=int, default=0, help="first index")
     parser.add_argument("--step", type=int, default=1, help="index stride, for parallel processes")
     parser.add_argument("--size", type=int, default=288, help="image side in pixels")
+    parser.add_argument(
+        "--shot-seed-offset", type=int, default=0, help="gives other shots of the same people"
+    )
     arguments = parser.parse_args()
     stop = arguments.start + arguments.count * arguments.step
     write_dataset(
-        arguments.output_directory, range(arguments.start, stop, arguments.step), arguments.size
+        arguments.output_directory,
+        range(arguments.start, stop, arguments.step),
+        arguments.size,
+        arguments.shot_seed_offset,
     )
 
 

@@ -12,22 +12,35 @@ LUMA_WEIGHTS = np.array([0.299, 0.587, 0.114], np.float32)
 CLIPPED_LUMA = 0.98
 SAMPLES_PER_CELL = 3
 # Values of `measure_edge_ratio` at sharpness 0 and 1.
-BLURRED_EDGE_RATIO = 0.34
-SHARP_EDGE_RATIO = 0.6
+BLURRED_EDGE_RATIO = 0.245
+SHARP_EDGE_RATIO = 0.45
+# (row step, column step, factor). The factor equalises the ratios of a defocused photo, because a
+# diagonal step is longer.
+EDGE_DIRECTIONS = ((0, 1, 1.0), (1, 0, 1.0), (1, 1, 0.82), (1, -1, 0.82))
 
 
-def measure_edge_strength(luma: FloatArray, step: int) -> float:
-    """Return the 4-norm of second differences at `step` pixels, which strong edges dominate."""
-    total = 0.0
-    for values in (luma, luma.T):
-        differences = values[2 * step :] - 2 * values[step:-step] + values[: -2 * step]
-        total += float(np.square(np.square(differences)).sum())
-    return float(total**0.25)
+def measure_edge_strength(luma: FloatArray, row_step: int, column_step: int) -> float:
+    """Return the 4-norm of second differences along one step, which strong edges dominate."""
+    margin = max(row_step, abs(column_step))
+    height, width = np.maximum(np.subtract(luma.shape, 2 * margin), 0)
+    before, center, after = (
+        luma[margin + sign * row_step :, margin + sign * column_step :][:height, :width]
+        for sign in (-1, 0, 1)
+    )
+    return float(np.square(np.square(before - 2 * center + after)).sum() ** 0.25)
 
 
 def measure_edge_ratio(luma: FloatArray) -> float:
-    """Return fine over coarse edge strength: blur lowers it, a smooth bald scalp does not."""
-    return measure_edge_strength(luma, 2) / max(measure_edge_strength(luma, 6), 1e-6)
+    """Return fine over coarse edge strength: blur lowers it, a smooth bald scalp does not.
+
+    Camera shake blurs along one direction only, so the lowest ratio counts.
+    """
+    ratios = []
+    for row_step, column_step, factor in EDGE_DIRECTIONS:
+        fine = measure_edge_strength(luma, 2 * row_step, 2 * column_step)
+        coarse = measure_edge_strength(luma, 6 * row_step, 6 * column_step)
+        ratios.append(factor * fine / max(coarse, 1e-6))
+    return min(ratios)
 
 
 def measure_cut_off_fraction(

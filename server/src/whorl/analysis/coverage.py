@@ -4,18 +4,23 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from whorl.analysis.geometry import FloatArray, create_rotation, create_scaling
+from whorl.analysis.geometry import FloatArray, create_rotation, create_scaling, create_translation
 from whorl.analysis.network import Network, apply_sigmoid
 from whorl.analysis.resampling import Region
 from whorl.analysis.signature import COVERAGE_EXTENT, COVERAGE_INPUT_SIZE, ZONE_CHANNELS
 from whorl.analysis.types import Zone
 
 # The score is the mean over these changes to the head frame and their mirror images.
-# The maps come from the first, which must be the identity.
+# The maps and the view come from the first, which must be the identity.
 CROP_VARIANTS = (
     create_scaling(1),
-    create_rotation(6) @ create_scaling(1.04),
-    create_rotation(-6) @ create_scaling(0.96),
+    create_translation(0.03, 0.03) @ create_rotation(7) @ create_scaling(1.04),
+    create_translation(-0.03, -0.03) @ create_rotation(-7) @ create_scaling(0.97),
+    create_translation(0.03, -0.02) @ create_rotation(-3) @ create_scaling(1.06),
+)
+# The locator can mistake the back of a crown for its front, so half of its crops are turned round.
+CROWN_CROP_VARIANTS = tuple(
+    create_rotation(180 * index) @ variant for index, variant in enumerate(CROP_VARIANTS)
 )
 # Keeps weighted means defined when the network finds no zone.
 MINIMUM_ZONE_WEIGHT = 1e-6
@@ -35,7 +40,7 @@ def estimate_coverage(
     network: Network, region: Region, frame: FloatArray, zone: Zone
 ) -> CoverageEstimate:
     crops = []
-    for variant in CROP_VARIANTS:
+    for variant in CROWN_CROP_VARIANTS if zone == Zone.CROWN else CROP_VARIANTS:
         crop = region.extract_crop(frame @ variant, COVERAGE_INPUT_SIZE, COVERAGE_EXTENT)
         crops += [crop, crop[:, ::-1]]
     coverage_logits, zone_logits, view_logits = network.run_batch(crops)
@@ -45,5 +50,5 @@ def estimate_coverage(
         zone_coverage=float(np.average(coverage, axis=(1, 2), weights=zone_weights).mean()),
         coverage=(coverage[0] + coverage[1, :, ::-1]) / 2,
         zone_weights=(zone_weights[0] + zone_weights[1, :, ::-1]) / 2,
-        view_logits=view_logits.mean(0),
+        view_logits=view_logits[:2].mean(0),
     )

@@ -17,6 +17,7 @@ from whorl.analysis.resampling import Region, resample_region
 from whorl.analysis.signature import LOCATOR_EXTENT, LOCATOR_GRID_SIZE, LOCATOR_INPUT_SIZE
 
 REFINEMENT_COUNT = 2
+MINIMUM_THUMBNAIL_SIZE = 256
 # Slightly above the scale of the crop, because bilinear sampling blurs.
 REGION_RADIUS = 1.25 * LOCATOR_INPUT_SIZE / 2 / LOCATOR_EXTENT
 # Restricts the vote to the cells around the strongest head, in -1..1 crop coordinates.
@@ -46,10 +47,12 @@ def refine_location(network: Network, region: Region, frame: FloatArray) -> Head
 
 
 def locate_head(network: Network, photo: Image.Image) -> HeadLocation:
-    frame = create_translation(photo.width / 2, photo.height / 2)
-    frame = frame @ create_scaling(max(photo.size) / 2 / LOCATOR_EXTENT)
+    reduction = max(1, max(photo.size) // MINIMUM_THUMBNAIL_SIZE)
+    thumbnail = photo.reduce(reduction)
+    frame = create_translation(thumbnail.width / 2, thumbnail.height / 2)
+    frame = frame @ create_scaling(max(thumbnail.size) / 2 / LOCATOR_EXTENT)
     for _ in range(1 + REFINEMENT_COUNT):
-        region = resample_region(photo, frame, REGION_RADIUS)
+        region = resample_region(thumbnail, frame, REGION_RADIUS)
         location = refine_location(network, region, frame)
         frame = location.frame
-    return location
+    return HeadLocation(create_scaling(reduction) @ frame, location.view_logits)

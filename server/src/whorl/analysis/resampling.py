@@ -16,6 +16,8 @@ from whorl.analysis.geometry import (
 
 # In head radii: enough for the corners of a rotated crop.
 REGION_EXTENT = 2.3
+# Bounds the memory for a frame that is smaller than a pixel.
+MAXIMUM_MAGNIFICATION = 8
 
 
 @dataclass(frozen=True)
@@ -54,10 +56,10 @@ def clip_bounds(bounds: FloatArray, image: Image.Image) -> tuple[int, int, int, 
 def resample_region(photo: Image.Image, frame: FloatArray, radius: float) -> Region:
     """Resample the surroundings of `frame` so that its unit length spans `radius` pixels."""
     left, top, right, bottom = clip_bounds(calculate_bounds(frame, REGION_EXTENT), photo)
-    scale = radius / calculate_scale(frame)
+    scale = min(radius / calculate_scale(frame), MAXIMUM_MAGNIFICATION)
     width, height = max(1, round((right - left) * scale)), max(1, round((bottom - top) * scale))
     image = photo.resize(
-        (width, height), Image.Resampling.HAMMING, (left, top, right, bottom), reducing_gap=2
+        (width, height), Image.Resampling.HAMMING, (left, top, right, bottom), reducing_gap=1.5
     )
     scaling = create_scaling(width / (right - left), height / (bottom - top))
     fill_color = tuple(round(mean) for mean in ImageStat.Stat(image).mean)

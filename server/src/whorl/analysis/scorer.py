@@ -9,7 +9,7 @@ from whorl.analysis.conditions import measure_conditions, measure_cut_off_fracti
 from whorl.analysis.coverage import estimate_coverage
 from whorl.analysis.evidence import create_bounding_box, create_coverage_map, measure_regions
 from whorl.analysis.locator import locate_head
-from whorl.analysis.network import Network, apply_softmax
+from whorl.analysis.network import Network
 from whorl.analysis.rejection import find_rejection_reason
 from whorl.analysis.resampling import calculate_bounds, resample_region
 from whorl.analysis.signature import COVERAGE_FILE_NAME, LOCATOR_FILE_NAME, WORKING_HEAD_RADIUS
@@ -36,7 +36,8 @@ class OnnxScorer:
         rejection_reason = find_rejection_reason(
             zone,
             conditions,
-            view_probabilities=apply_softmax((location.view_logits + estimate.view_logits) / 2),
+            locator_view_logits=location.view_logits,
+            coverage_view_logits=estimate.view_logits,
             cut_off_fraction=measure_cut_off_fraction(estimate.zone_weights, frame, image.size),
         )
         return Measurement(

@@ -28,5 +28,5 @@ class View(IntEnum):
     TOP = 1
     SIDE = 2
     BACK = 3
-    COVERED = 4
+    ZONE_HIDDEN = 4
     NO_HEAD = 5
