@@ -38,21 +38,22 @@ function ScorePlot({ series, zones, layout }) {
       samples,
     })),
   );
+  const frameProps = {
+    standalone: false,
+    width,
+    height,
+    padding: {
+      top: plot.top,
+      right: width - plot.right,
+      bottom: height - plot.bottom,
+      left: plot.left,
+    },
+    domain: { x: scaleX.domain(), y: scaleY.domain() },
+  };
 
   return (
     <Svg width={width} height={height}>
-      <VictoryChart
-        standalone={false}
-        width={width}
-        height={height}
-        padding={{
-          top: plot.top,
-          right: width - plot.right,
-          bottom: height - plot.bottom,
-          left: plot.left,
-        }}
-        domain={{ x: scaleX.domain(), y: scaleY.domain() }}
-      >
+      <VictoryChart {...frameProps}>
         <VictoryAxis
           tickValues={dateTicks.map(tick => tick.day)}
           tickFormat={(_, index) => dateTicks[index].text}
@@ -66,34 +67,37 @@ function ScorePlot({ series, zones, layout }) {
           tickLabelComponent={<ChartText />}
           style={createAxisStyle(colors.outlineVariant, spacing.sm)}
         />
-        {lines.map(({ key, color, samples }) => (
-          <VictoryArea
-            key={`${key}-band`}
-            {...CURVE_PROPS}
-            data={samples}
-            y="highScore"
-            y0="lowScore"
-            style={{
-              data: { fill: color, fillOpacity: BAND_OPACITY, stroke: 'none' },
-            }}
-          />
-        ))}
-        {lines.map(({ key, color, samples }) => (
-          <VictoryLine
-            key={key}
-            {...CURVE_PROPS}
-            data={samples}
-            y="score"
-            style={{
-              data: {
-                stroke: color,
-                strokeWidth: LINE_WIDTH,
-                strokeLinecap: 'round',
-              },
-            }}
-          />
-        ))}
       </VictoryChart>
+      {/* As children of the chart, each curve's data would be processed several times. */}
+      {lines.map(({ key, color, samples }) => (
+        <VictoryArea
+          key={`${key}-band`}
+          {...frameProps}
+          {...CURVE_PROPS}
+          data={samples}
+          y="highScore"
+          y0="lowScore"
+          style={{
+            data: { fill: color, fillOpacity: BAND_OPACITY, stroke: 'none' },
+          }}
+        />
+      ))}
+      {lines.map(({ key, color, samples }) => (
+        <VictoryLine
+          key={key}
+          {...frameProps}
+          {...CURVE_PROPS}
+          data={samples}
+          y="score"
+          style={{
+            data: {
+              stroke: color,
+              strokeWidth: LINE_WIDTH,
+              strokeLinecap: 'round',
+            },
+          }}
+        />
+      ))}
       <ChartMarkers markers={layout.markers} />
       {zones.map(zone => (
         <ChartDots

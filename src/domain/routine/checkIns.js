@@ -23,6 +23,12 @@ export function readDoseIndexes(log, dayOfMonth) {
   return DOSE_INDEXES_BY_DIGIT[log?.[dayOfMonth - 1] ?? 0];
 }
 
+/** Whether the ascending `doseIndexes` include each of the first `doseCount` doses. */
+export function hasEveryDose(doseIndexes, doseCount) {
+  const lastDoseIndex = doseCount - 1;
+  return doseIndexes[lastDoseIndex] === lastDoseIndex;
+}
+
 /** Returns `log` with the doses of `dayOfMonth` replaced; empty when no dose remains. */
 export function writeDoseIndexes(log, dayOfMonth, doseIndexes) {
   const digits = [...(log ?? '').padEnd(dayOfMonth, '0')];

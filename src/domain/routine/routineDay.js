@@ -1,5 +1,5 @@
 import { getDayOfMonth, getMonth, getWeekday } from '../dates';
-import { readDoseIndexes } from './checkIns';
+import { hasEveryDose, readDoseIndexes } from './checkIns';
 import { countDueDoses, listDoseIndexes } from './treatmentSchedule';
 
 /**
@@ -32,7 +32,7 @@ export function listCheckIns({ treatments, checkIns }, localDate) {
         logs[treatment.id],
         dayOfMonth,
       ).filter(doseIndex => doseIndex < doseCount);
-      const isDone = takenDoseIndexes.length === doseCount;
+      const isDone = hasEveryDose(takenDoseIndexes, doseCount);
       return { treatment, localDate, doseCount, takenDoseIndexes, isDone };
     })
     .filter(checkIn => checkIn.doseCount > 0);
@@ -55,13 +55,28 @@ export function isSameCheckIn(first, second) {
   );
 }
 
-/** @returns {'nothingDue' | 'incomplete' | 'complete'} */
-export function getDayStatus(routine, localDate) {
-  const checkIns = listCheckIns(routine, localDate);
-  if (checkIns.length === 0) {
-    return 'nothingDue';
+/**
+ * Builds no `CheckIn`, because a streak calls it for every day of its length.
+ *
+ * @returns {'nothingDue' | 'incomplete' | 'complete'}
+ */
+export function getDayStatus({ treatments, checkIns }, localDate) {
+  const weekday = getWeekday(localDate);
+  const dayOfMonth = getDayOfMonth(localDate);
+  const logs = checkIns[getMonth(localDate)] ?? {};
+  let status = 'nothingDue';
+
+  for (const treatment of treatments) {
+    const doseCount = countDueDoses(treatment, localDate, weekday);
+    if (doseCount > 0) {
+      const doseIndexes = readDoseIndexes(logs[treatment.id], dayOfMonth);
+      if (!hasEveryDose(doseIndexes, doseCount)) {
+        return 'incomplete';
+      }
+      status = 'complete';
+    }
   }
-  return checkIns.every(checkIn => checkIn.isDone) ? 'complete' : 'incomplete';
+  return status;
 }
 
 export function countDoses(routine, localDate) {
